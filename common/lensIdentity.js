@@ -39,3 +39,9 @@ export function sameContent(a, b) {
     )
   );
 }
+
+// Whether sync has anything to settle between two states of one map.
+export function sameVersion(a, b) {
+  if (a.deleted || b.deleted) return a.deleted && b.deleted;
+  return sameContent(a, b);
+}

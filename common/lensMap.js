@@ -6,7 +6,8 @@ export const MAX_MAKER_LENGTH = 40;
 export const MAX_NAME_LENGTH = 60;
 export const MIN_VALUE = 0.01;
 export const MAX_VALUE = 100_000;
-export const MAX_FOCAL_LENGTH_MM = 5000;
+export const MAX_LIBRARY_SIZE = 10_000;
+const MAX_FOCAL_LENGTH_MM = 5000;
 
 function textLine(label, maxLength) {
   return z

@@ -51,3 +51,8 @@ export function readReport(json) {
   const [{ path, message }] = error.issues;
   return { fault: { field: path[0], message } };
 }
+
+// Short enough to read out on the phone to the maker's support.
+export function reportReference(id) {
+  return id.slice(0, 8).toUpperCase();
+}
