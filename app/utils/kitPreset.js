@@ -1,4 +1,4 @@
-export const MAX_PRESET_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 // With the channel in a preset, every kit set up from it would share one.
 export function presetValues(settings) {
@@ -15,6 +15,9 @@ export function presetChanges(preset, settings) {
 export function findPresetNameError(name, presets) {
   const fold = (text) => text.trim().toLowerCase();
   if (!fold(name)) return "Enter a name.";
+  if (name.trim().length > MAX_NAME_LENGTH) {
+    return `A name takes at most ${MAX_NAME_LENGTH} characters.`;
+  }
   const taken = presets.some((preset) => fold(preset.name) === fold(name));
   return taken ? "A preset with this name already exists." : null;
 }

@@ -1,3 +1,5 @@
+import { format } from "date-fns/format";
+
 export const AXIS_LABELS = { focus: "Focus", iris: "Iris", zoom: "Zoom" };
 
 export const UNIT_LABELS = {
@@ -58,9 +60,26 @@ export function mapLabel(map) {
   return `${lensLabel(map)}, ${map.axis}`;
 }
 
+export function mapOption(map) {
+  return { value: map.id, label: lensLabel(map), note: AXIS_LABELS[map.axis] };
+}
+
 export function countOf(count, noun) {
   return `${count} ${noun}${count === 1 ? "" : "s"}`;
 }
+
+export function timeLabel(isoTime) {
+  return format(isoTime, "d MMM, HH:mm");
+}
+
+export function toOptions(values) {
+  return values.map((value) => ({ value, label: settingValueLabel(value) }));
+}
+
+export const DISTANCE_UNIT_OPTIONS = [
+  { value: "ft", label: "ft" },
+  { value: "m", label: "m" },
+];
 
 function capitalise(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);

@@ -59,10 +59,11 @@ export function settingCommand(state, key, value) {
   return { type: command, payload: { ...current(state), [field]: value } };
 }
 
-export function sharedAxes(state, settings) {
+// With three slots, at most one axis can have more than one motor.
+export function sharedAxis(state, settings) {
   const slots = fittedMotors(state).map((motor) => motor.slot);
   return AXES.map((axis) => ({
     axis,
     slots: slots.filter((slot) => settings[`motor${slot}.motorClass`] === axis),
-  })).filter((shared) => shared.slots.length > 1);
+  })).find((shared) => shared.slots.length > 1);
 }

@@ -1,6 +1,7 @@
+import { MAX_POSITION } from "../../common/lensAxes.js";
 import { fromMm, isDistanceUnit, toMm } from "./distance.js";
 
-export const MAX_TYPED_LENGTH = 32;
+const MAX_TYPED_LENGTH = 32;
 
 export const TYPING_HINTS = {
   ft: "Enter a distance, such as 5.5 or 5′ 6″.",
@@ -35,6 +36,13 @@ export function parseTypedValue(text, unit) {
     ? parseDistance(plain, unit)
     : Number(SIMPLE_UNITS[unit].exec(plain)?.[1]);
   return value > 0 ? value : null;
+}
+
+// Gives a motor position, or null. Spaces may group the digits.
+export function parsePosition(text) {
+  const digits = simplify(text).replaceAll(" ", "");
+  const position = /^\d{1,5}$/.test(digits) ? Number(digits) : Infinity;
+  return position <= MAX_POSITION ? position : null;
 }
 
 // Number pads follow the phone's language. Their digits may be Arabic, Persian

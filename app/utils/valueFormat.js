@@ -56,3 +56,8 @@ function formatLength(mm, unit, extraDecimals) {
     ? feetAndInches(value, extraDecimals)
     : `${value.toFixed(2 + extraDecimals)} m`;
 }
+
+// How a field tells the user what it made of the typed text.
+export function readsAs(value, unit) {
+  return value === null ? null : `Reads as ${formatMark(value, unit)}`;
+}

@@ -1,0 +1,14 @@
+import { StyleSheet } from "react-native";
+import { sizes } from "../theme.js";
+
+export default StyleSheet.create({
+  entry: { gap: 6 },
+  line: { flexDirection: "row", flexWrap: "wrap", gap: 5 },
+  field: {
+    flexGrow: 1,
+    flexBasis: 68,
+    minHeight: sizes.button,
+    paddingHorizontal: 9,
+  },
+  below: { paddingHorizontal: 4 },
+});

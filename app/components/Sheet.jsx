@@ -1,0 +1,38 @@
+import { ScrollView, Text, useWindowDimensions, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { Dialog, Portal } from "react-native-paper";
+import Button from "./Button.jsx";
+import styles from "./Sheet.styles.js";
+
+// The app's dialog. `action` is the props of its main Button. `list` is for
+// content that scrolls by itself.
+export default function Sheet({ title, action, list, onClose, children }) {
+  // Paper centres a dialog in the window, whatever the keyboard covers.
+  const keyboard = useKeyboardState((state) =>
+    state.isVisible ? state.height : 0,
+  );
+  const free = useWindowDimensions().height - keyboard;
+  const placement = { marginBottom: keyboard, maxHeight: free * 0.85 };
+
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onClose} style={[styles.dialog, placement]}>
+        <Text role="heading" style={styles.title}>
+          {title}
+        </Text>
+        {list ?? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        )}
+        <View style={styles.actions}>
+          <Button label="Cancel" kind="plain" onPress={onClose} />
+          {action && <Button kind="primary" {...action} />}
+        </View>
+      </Dialog>
+    </Portal>
+  );
+}

@@ -1,0 +1,10 @@
+import { StyleSheet } from "react-native";
+import { card, colors, sizes, type } from "../theme.js";
+
+export default StyleSheet.create({
+  tile: { ...card, flexGrow: 1, flexBasis: "40%", gap: sizes.gap, padding: 13 },
+  pressed: { backgroundColor: colors.pressed },
+  label: type.row,
+  off: { color: colors.muted },
+  note: { ...type.note, marginTop: 2 },
+});
