@@ -16,6 +16,7 @@ export function createMotorStore(client) {
     errors: {},
     move,
     release,
+    letGo,
     pause() {
       paused = true;
       store.setState({ targets: {} });
@@ -26,23 +27,23 @@ export function createMotorStore(client) {
   }));
 
   // Gives a token for this touch, or null if the motor must not move now.
-  function touch(axis, position) {
+  function touch(axis, position, { held }) {
     const drivable =
       !paused &&
       store.getState().positions[axis] !== null &&
       axisCalibration(client.getState(), axis) !== "running";
-    newestTouch[axis] = drivable ? {} : null;
+    newestTouch[axis] = drivable ? { held } : null;
     setEntry(store, "targets", axis, drivable ? position : undefined);
     if (drivable) setEntry(store, "errors", axis, undefined);
     return newestTouch[axis];
   }
 
   function move(axis, position) {
-    if (touch(axis, position)) client.move(axis, position);
+    if (touch(axis, position, { held: true })) client.move(axis, position);
   }
 
   async function release(axis, position) {
-    const mine = touch(axis, position);
+    const mine = touch(axis, position, { held: false });
     if (!mine) return;
     const error = await client
       .release(axis, position)
@@ -50,6 +51,12 @@ export function createMotorStore(client) {
     if (newestTouch[axis] !== mine) return;
     setEntry(store, "targets", axis, undefined);
     setEntry(store, "errors", axis, error?.message);
+  }
+
+  // Ends a drag where it is, if one is going on.
+  function letGo(axis) {
+    const target = store.getState().targets[axis];
+    if (newestTouch[axis]?.held && target !== undefined) release(axis, target);
   }
 
   client.onState(() => {

@@ -1,8 +1,6 @@
-import { readFile } from "node:fs/promises";
+import { createReadStream } from "node:fs";
 
 export async function pageRoutes(server, { store }) {
-  const help = await readFile(new URL("../help.html", import.meta.url));
-
   server.get("/help", (request, reply) =>
     reply
       .type("text/html; charset=utf-8")
@@ -10,7 +8,7 @@ export async function pageRoutes(server, { store }) {
         "content-security-policy",
         "default-src 'none'; style-src 'unsafe-inline'",
       )
-      .send(help),
+      .send(createReadStream(new URL("../help.html", import.meta.url))),
   );
 
   server.get("/health", async () => {

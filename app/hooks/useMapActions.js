@@ -1,0 +1,52 @@
+import { useMutation } from "@tanstack/react-query";
+import { lensLabel } from "../utils/labels.js";
+import { draftOf } from "../utils/lensDraft.js";
+import { lensFileName, writeLensFile } from "../utils/lensFile.js";
+import useLibraryChange from "./useLibraryChange.js";
+import useNotify from "./useNotify.js";
+import useServices from "./useServices.js";
+
+// What the Lens Maps screen can do. A failure is shown as a notice.
+export default function useMapActions(openEditor) {
+  const { storage, files, newId } = useServices();
+  const { lensMaps, drafts } = storage;
+  const notify = useNotify();
+  const failing = (verb) => ({
+    onError: (error) => notify(`Could not ${verb}: ${error.message}`),
+  });
+
+  const share = useMutation({
+    mutationFn: async ({ title, read }) =>
+      files.share(lensFileName(title), writeLensFile(await read())),
+    ...failing("share"),
+  }).mutate;
+
+  async function draftCopy(summary) {
+    const copy = { ...(await lensMaps.get(summary.id)), id: newId() };
+    const name = await lensMaps.freeName(copy);
+    const marks = copy.marks.map((mark) => ({ ...mark, id: newId() }));
+    await drafts.put(copy.id, {
+      ...draftOf({ ...copy, name, marks }),
+      base: null,
+    });
+    openEditor(copy.id);
+  }
+
+  const duplicate = useLibraryChange(draftCopy, failing("duplicate")).mutate;
+  const remove = useLibraryChange(lensMaps.remove, failing("delete")).mutate;
+
+  return {
+    create: () => openEditor(newId()),
+    duplicate,
+    remove,
+    shareMap: (map) =>
+      share({
+        title: `${lensLabel(map)} ${map.axis}`,
+        read: async () => [await lensMaps.get(map.id)],
+      }),
+    shareLens: (map) =>
+      share({ title: lensLabel(map), read: () => lensMaps.getLens(map) }),
+    shareAll: () =>
+      share({ title: "Barrelmark lens maps", read: lensMaps.getAll }),
+  };
+}

@@ -1,0 +1,25 @@
+import { useQuery } from "@tanstack/react-query";
+import { draftOf, newDraft } from "../utils/lensDraft.js";
+import useServices from "./useServices.js";
+
+// What the editor starts from: a stored draft, else the map, else a blank. It
+// is read once, so that a sync cannot change the editor under the user's hands.
+export default function useOpenedDraft(id) {
+  const { drafts, lensMaps, preferences } = useServices().storage;
+
+  async function open() {
+    const draft = await drafts.get(id);
+    if (draft) return { draft, restored: true };
+    const map = await lensMaps.get(id);
+    if (map) return { draft: draftOf(map), restored: false };
+    const habits = await preferences.get("lastMapped");
+    return { draft: newDraft(id, habits ?? {}), restored: false };
+  }
+
+  return useQuery({
+    queryKey: ["editor", id],
+    queryFn: open,
+    gcTime: 0,
+    structuralSharing: false,
+  });
+}
