@@ -66,10 +66,8 @@ export function createCommands({ getState, getSwitches, change }) {
       );
     },
 
-    putLensMap() {
-      if (!getSwitches().handControllerOn)
-        return "No hand controller is linked";
-    },
+    // The hand controller's screen is not simulated.
+    putLensMap() {},
 
     calibrate({ slot, action }) {
       clearTimeout(calibrationTimers[slot]);

@@ -20,7 +20,6 @@ export function createSimulatedDevice(id, rssi, initialState) {
     powered: true,
     silent: false,
     cameraSilent: false,
-    handControllerOn: true,
     wiredController: false,
     gearLoose: false,
     lensJammed: false,
