@@ -14,9 +14,17 @@ function textLine(label, maxLength) {
     .string(`Enter the ${label}.`)
     .trim()
     .normalize("NFC")
+    .overwrite((text) => text.replace(/\s+/g, " "))
     .min(1, `Enter the ${label}.`)
     .max(maxLength, `The ${label} takes at most ${maxLength} characters.`)
-    .regex(/^[^\p{Cc}\p{Cs}]*$/u, `The ${label} must be one line of text.`);
+    .regex(
+      /^[^\p{Cc}\p{Cs}]*$/u,
+      `The ${label} has a character that cannot be shown.`,
+    );
+}
+
+function oneOf(words, message) {
+  return z.string(message).trim().toLowerCase().pipe(z.enum(words, message));
 }
 
 // JSON has no Infinity, so an ∞ mark travels as "inf".
@@ -38,17 +46,21 @@ const markSchema = z.object({
 const contentFields = {
   maker: textLine("maker", MAX_MAKER_LENGTH),
   name: textLine("lens name", MAX_NAME_LENGTH),
-  axis: z.enum(AXES, "The axis is focus, iris or zoom."),
-  unit: z.string("The unit is ft, m, fstop or mm."),
+  axis: oneOf(AXES, "The axis is focus, iris or zoom."),
+  unit: oneOf(
+    Object.values(AXIS_UNITS).flat(),
+    "The unit is ft, m, fstop or mm.",
+  ),
   focalLengthMm: z
-    .number(`The focal length is from 1 to ${MAX_FOCAL_LENGTH_MM} mm.`)
+    .number(`The focal length is a number from 1 to ${MAX_FOCAL_LENGTH_MM}.`)
     .min(1)
     .max(MAX_FOCAL_LENGTH_MM)
     .nullable()
     .default(null),
-  curve: z
-    .enum(["linear", "optical"], "The curve is linear or optical.")
-    .default("linear"),
+  curve: oneOf(
+    ["linear", "optical"],
+    "The curve is linear or optical.",
+  ).default("linear"),
   marks: z.array(markSchema, "The marks are missing."),
 };
 

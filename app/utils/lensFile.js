@@ -92,7 +92,7 @@ function readEnvelope(json) {
     );
   }
   if (json.version !== VERSION)
-    throw new Error(`This file's "version" must be ${VERSION}.`);
+    throw new Error(`This file's "version" must be the number ${VERSION}.`);
   if (!Array.isArray(json.maps) || json.maps.length === 0) {
     throw new Error('This file has no lens maps under "maps".');
   }

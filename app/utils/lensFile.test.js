@@ -22,6 +22,8 @@ const SAME = {
   "CRLF line ends": TEXT.replaceAll("\n", "\r\n"),
   "reordered keys": JSON.stringify(JSON.parse(TEXT), reverseKeys, "\t"),
   "reordered marks": edited((json) => json.maps[0].marks.reverse()),
+  "words in capitals": edited((json) => (json.maps[0].curve = " Optical")),
+  "a tab for a space": edited((json) => (json.maps[0].name = "S4/i\t50mm")),
   "unknown fields": edited((json) => (json.maps[0].serial = "4471")),
 };
 for (const [what, text] of Object.entries(SAME)) {
