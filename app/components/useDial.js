@@ -20,7 +20,7 @@ export default function useDial({
   onRelease,
 }) {
   const shown = useSharedValue(position);
-  const dragging = useSharedValue(false);
+  const moved = useSharedValue(false);
   const [held, setHeld] = useState(false);
 
   useEffect(() => {
@@ -46,22 +46,22 @@ export default function useDial({
     .maxPointers(1)
     .onChange((event) => {
       "worklet";
-      if (Math.hypot(event.translationX, event.translationY) > TAP_SLOP)
-        dragging.set(true);
-      if (!dragging.get()) return;
+      const distance = Math.hypot(event.translationX, event.translationY);
+      if (!moved.get() && distance <= TAP_SLOP) return;
 
       const before = shown.get();
       const next = withinTravel(before + travelOf(event));
       if (next === before) return;
       shown.set(next);
+      moved.set(true);
       const passedTick =
         Math.floor(next / tickSpacing) !== Math.floor(before / tickSpacing);
       scheduleOnRN(handleMove, Math.round(next), passedTick);
     })
     .onFinalize(() => {
       "worklet";
-      if (dragging.get()) scheduleOnRN(handleRelease, Math.round(shown.get()));
-      dragging.set(false);
+      if (moved.get()) scheduleOnRN(handleRelease, Math.round(shown.get()));
+      moved.set(false);
     });
 
   return { shown, gesture };

@@ -3,6 +3,7 @@ import Button from "../components/Button.jsx";
 import Callout from "../components/Callout.jsx";
 import Columns from "../components/Columns.jsx";
 import useDevice from "../hooks/useDevice.js";
+import useServices from "../hooks/useServices.js";
 import { isReceiver } from "../utils/receiverState.js";
 import styles from "./DashboardScreen.styles.js";
 import DashboardTiles from "./parts/DashboardTiles.jsx";
@@ -18,7 +19,8 @@ function describeLink(connected, reported) {
 }
 
 export default function DashboardScreen() {
-  const { status, device, reported, disconnect } = useDevice("connection");
+  const { disconnect } = useServices().device;
+  const { status, device, reported } = useDevice("connection");
   const connected = status === "connected";
 
   const camera = (

@@ -8,14 +8,15 @@ import Section from "../components/Section.jsx";
 import Status from "../components/Status.jsx";
 import useDevice from "../hooks/useDevice.js";
 import useScan from "../hooks/useScan.js";
+import useServices from "../hooks/useServices.js";
 import { product } from "../utils/labels.js";
 import ScanObstacle, { OBSTACLES } from "./parts/ScanObstacle.jsx";
 import Screen from "./parts/Screen.jsx";
 
 export default function DeviceBrowserScreen({ navigation }) {
   const scan = useScan();
-  const { status, device, error, connect, disconnect } =
-    useDevice("connection");
+  const { connect, disconnect } = useServices().device;
+  const { status, device, error } = useDevice("connection");
   const connectingId = status === "connecting" ? device.id : null;
   const linked = connectingId ? null : device;
   const nearby = scan.devices.filter(({ id }) => id !== linked?.id);

@@ -40,6 +40,17 @@ export function createDeviceStores({ scanner, link }) {
     connection.getState().verify();
   }
 
+  // Once the link is gone, nobody could stop a calibration.
+  async function connect(device) {
+    await calibration.getState().stopAll();
+    return connection.getState().connect(device);
+  }
+
+  async function disconnect() {
+    await calibration.getState().stopAll();
+    connection.getState().disconnect();
+  }
+
   function sendLensMap(map) {
     const { maker, name, axis, unit, marks } = toJsonForm(map);
     return client.command("putLensMap", {
@@ -58,6 +69,8 @@ export function createDeviceStores({ scanner, link }) {
     recording,
     motors,
     calibration,
+    connect,
+    disconnect,
     pause,
     resume,
     sendLensMap,

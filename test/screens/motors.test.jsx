@@ -69,6 +69,16 @@ test("a tap on a slider moves no motor", async () => {
   expect(aCam.received("motorPos")).toEqual([]);
 });
 
+test("a sideways swipe over a slider sends nothing", async () => {
+  const { aCam } = await openConnected("Motor Control");
+
+  const finger = await touchSlider("Focus");
+  await finger.moveTo(80, 0);
+  await finger.lift();
+
+  expect(aCam.received("motorPos")).toEqual([]);
+});
+
 test("a drag moves on from the reported position", async () => {
   const { aCam } = await openConnected("Motor Control");
   await meanwhile(() => aCam.turnHandController("focus", 1000));
@@ -238,6 +248,15 @@ test("a calibration can be stopped", async () => {
   const { aCam } = await startCalibration({});
 
   await press("Stop Motor 1");
+  await wait();
+
+  expect(actions(aCam)).toEqual(["start", "stop"]);
+});
+
+test("Disconnect stops a calibration first", async () => {
+  const { aCam } = await startCalibration({ gearLoose: true });
+
+  for (const name of ["Back", "Back", "Disconnect"]) await press(name);
   await wait();
 
   expect(actions(aCam)).toEqual(["start", "stop"]);
