@@ -1,6 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
+import { AXES } from "../../common/lensAxes.js";
 import { lensLabel } from "../utils/labels.js";
-import { draftOf } from "../utils/lensDraft.js";
+import { draftOf, newDraft } from "../utils/lensDraft.js";
 import { lensFileName, writeLensFile } from "../utils/lensFile.js";
 import useLibraryChange from "./useLibraryChange.js";
 import useNotify from "./useNotify.js";
@@ -32,11 +33,27 @@ export default function useMapActions(openEditor) {
     openEditor(copy.id);
   }
 
+  async function draftOtherAxis({ maker, name }) {
+    const mapped = (await lensMaps.getLens({ maker, name })).map(
+      (map) => map.axis,
+    );
+    const axis = AXES.find((each) => !mapped.includes(each));
+    if (!axis) return notify(`${name} already has a map for each axis.`);
+    const id = newId();
+    await drafts.put(id, { ...newDraft(id), maker, name, axis });
+    openEditor(id);
+  }
+
+  const mapOtherAxis = useLibraryChange(
+    draftOtherAxis,
+    failing("start the map"),
+  ).mutate;
   const duplicate = useLibraryChange(draftCopy, failing("duplicate")).mutate;
   const remove = useLibraryChange(lensMaps.remove, failing("delete")).mutate;
 
   return {
     create: () => openEditor(newId()),
+    mapOtherAxis,
     duplicate,
     remove,
     shareMap: (map) =>

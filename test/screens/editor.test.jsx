@@ -212,6 +212,15 @@ test("a mark can be removed", async () => {
   expect(await savedValues(world)).toEqual([2, Infinity]);
 });
 
+test("a saved map cannot be turned into another ring's", async () => {
+  await editStoredMap();
+
+  await press("Cooke S4/i 50mm, Focus · feet");
+
+  sees("Axis");
+  seesNo("Iris");
+});
+
 test("a maker can be picked from the list", async () => {
   await openLensMaps();
   for (const name of ["New", "Choose a maker", "Angénieux"]) await press(name);

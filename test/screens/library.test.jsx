@@ -97,6 +97,12 @@ test("a screen reader can delete a map", async () => {
   seesNo("S4/i 50mm");
 });
 
+test("Map another axis starts on the lens's next ring", async () => {
+  await openLensMaps([{}, IRIS]);
+  for (const name of [COOKE_MENU, "Map another axis"]) await press(name);
+  expect(control("Cooke S4/i 50mm, Zoom · mm")).toBeOnTheScreen();
+});
+
 test("Duplicate starts a second copy", async () => {
   const world = await openLensMaps([{}]);
   for (const name of [COOKE_MENU, /^Duplicate/, "Save"]) await press(name);

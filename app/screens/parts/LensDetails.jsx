@@ -79,12 +79,17 @@ export default function LensDetails({
           />
         )}
       </View>
-      <SegmentedRow
-        label="Axis"
-        options={toOptions(AXES)}
-        value={draft.axis}
-        onChange={set("axis")}
-      />
+      {/* Another axis would overwrite a saved map with one for a different ring. */}
+      {draft.base ? (
+        <Row label="Axis" value={AXIS_LABELS[draft.axis]} />
+      ) : (
+        <SegmentedRow
+          label="Axis"
+          options={toOptions(AXES)}
+          value={draft.axis}
+          onChange={set("axis")}
+        />
+      )}
       {draft.axis === "focus" && (
         <SegmentedRow
           label="Unit"
@@ -97,7 +102,7 @@ export default function LensDetails({
         label="Focal length"
         note={
           readsAs(parseTypedValue(draft.focalLengthText, "mm"), "mm") ??
-          "A prime’s, for depth of field"
+          "For a prime’s depth of field"
         }
         placeholder="mm"
         value={draft.focalLengthText}

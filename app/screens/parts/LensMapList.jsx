@@ -33,6 +33,11 @@ export default function LensMapList({
 
   const menuItems = (map) => [
     {
+      icon: "add-outline",
+      label: "Map another axis",
+      onPress: () => actions.mapOtherAxis(map),
+    },
+    {
       icon: "copy-outline",
       label: "Duplicate",
       note: "For the same lens on another camera",
