@@ -1,4 +1,5 @@
 import { format } from "node:util";
+import { Dimensions } from "react-native";
 
 jest.mock("react-native-keyboard-controller", () =>
   require("react-native-keyboard-controller/jest"),
@@ -13,6 +14,11 @@ jest.mock("expo-keep-awake");
 jest.mock("expo-web-browser", () => ({
   openBrowserAsync: jest.fn(async () => {}),
 }));
+
+beforeEach(() => {
+  const phone = { width: 390, height: 844, scale: 3, fontScale: 1 };
+  Dimensions.set({ window: phone, screen: phone });
+});
 
 // The simulated devices of one test must not go on talking in the next.
 afterEach(() => jest.clearAllTimers());

@@ -7,9 +7,10 @@ import styles from "./Page.styles.js";
 const BELOW_FIELD = 90;
 
 // The tab bar keeps the bottom edge clear. A page whose content is a list of
-// its own turns `scrolls` off.
+// its own turns `scrolls` off. `overlay` lies over the top of the content.
 export default function Page({
   header,
+  overlay,
   scrolls = true,
   scrollRef,
   belowField = BELOW_FIELD,
@@ -18,18 +19,21 @@ export default function Page({
   return (
     <SafeAreaView edges={["top", "left", "right"]} style={styles.page}>
       {header}
-      {scrolls ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={belowField}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.page}>{children}</View>
-      )}
+      <View style={styles.page}>
+        {scrolls ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={belowField}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+        {overlay && <View style={styles.overlay}>{overlay}</View>}
+      </View>
     </SafeAreaView>
   );
 }

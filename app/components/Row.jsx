@@ -1,9 +1,11 @@
-import { Pressable, Text, View } from "react-native";
+import { Pressable, Text, useWindowDimensions, View } from "react-native";
 import ErrorText from "./ErrorText.jsx";
 import Icon from "./Icon.jsx";
 import IconBadge from "./IconBadge.jsx";
 import styles from "./Row.styles.js";
 import Spinner from "./Spinner.jsx";
+
+const LEAST_LABEL_WIDTH = 80;
 
 // `children` is a control at the row's end, in place of the chevron. `name`
 // stands in for the label where a screen reader needs more context.
@@ -20,17 +22,22 @@ export default function Row({
   children,
   ...accessibility
 }) {
+  const { fontScale } = useWindowDimensions();
   const layout = [styles.row, icon && styles.withIcon];
   const spoken = [name, value, note].filter(Boolean).join(", ");
   const content = (
     <>
       {icon && <IconBadge name={icon} muted={disabled} />}
-      <View style={styles.text}>
-        <Text style={[styles.label, disabled && styles.off]}>{label}</Text>
-        {note ? <Text style={styles.note}>{note}</Text> : null}
+      <View
+        style={[styles.start, { flexBasis: LEAST_LABEL_WIDTH * fontScale }]}
+      >
+        <View style={styles.text}>
+          <Text style={[styles.label, disabled && styles.off]}>{label}</Text>
+          {note ? <Text style={styles.note}>{note}</Text> : null}
+        </View>
+        {busy && <Spinner label={`Waiting for ${name}`} />}
       </View>
       <View style={styles.end}>
-        {busy && <Spinner label={`Waiting for ${name}`} />}
         {value ? <Text style={styles.value}>{value}</Text> : null}
         {children ??
           (onPress && !disabled && <Icon name="chevron-forward" size={18} />)}

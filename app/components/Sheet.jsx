@@ -4,19 +4,38 @@ import { Dialog, Portal } from "react-native-paper";
 import Button from "./Button.jsx";
 import styles from "./Sheet.styles.js";
 
+const MAX_WIDTH = 440;
+
 // The app's dialog. `action` is the props of its main Button. `list` is for
-// content that scrolls by itself.
-export default function Sheet({ title, action, list, onClose, children }) {
+// content that scrolls by itself. A stray tap outside does not close a `form`.
+export default function Sheet({
+  title,
+  action,
+  list,
+  form,
+  onClose,
+  children,
+}) {
   // Paper centres a dialog in the window, whatever the keyboard covers.
   const keyboard = useKeyboardState((state) =>
     state.isVisible ? state.height : 0,
   );
-  const free = useWindowDimensions().height - keyboard;
-  const placement = { marginBottom: keyboard, maxHeight: free * 0.85 };
+  const window = useWindowDimensions();
+  const placement = {
+    width: Math.min(MAX_WIDTH, window.width * 0.9),
+    maxHeight: (window.height - keyboard) * 0.8,
+    marginBottom: keyboard,
+  };
 
   return (
     <Portal>
-      <Dialog visible onDismiss={onClose} style={[styles.dialog, placement]}>
+      <Dialog
+        visible
+        dismissable={!form}
+        dismissableBackButton
+        onDismiss={onClose}
+        style={[styles.dialog, placement]}
+      >
         <Text role="heading" style={styles.title}>
           {title}
         </Text>

@@ -4,8 +4,7 @@ import { colors, radii, sizes, type } from "../theme.js";
 export default StyleSheet.create({
   dialog: {
     alignSelf: "center",
-    width: "90%",
-    maxWidth: 440,
+    marginHorizontal: 0,
     marginTop: 0,
     borderRadius: radii.dialog,
     borderWidth: 1,

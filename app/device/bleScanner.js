@@ -91,7 +91,8 @@ function describe({ id, localName, name, manufacturerData, rssi }) {
     // The phone caches `name`, so it can be out of date.
     name: localName || name || "Unnamed device",
     productType: PRODUCT_TYPES[typeByte] ?? null,
-    rssi,
+    // iOS gives 127 when it has no reading.
+    rssi: rssi < 0 ? rssi : null,
     lastSeen: Date.now(),
   };
 }

@@ -168,3 +168,12 @@ test("rows keep their place as the signal changes", async () => {
   assert.equal(names(rig)[0], "A Cam");
   assert.ok(rig.scan().devices[0].rssi < -90);
 });
+
+test("an advertisement with no signal reading keeps the last one", async () => {
+  const rig = await scanningRig();
+  rig.aCam.rssi = 127;
+
+  await rig.wait(1000);
+
+  assert.ok(rig.scan().devices[0].rssi < 0);
+});

@@ -1,7 +1,6 @@
 import { Text, View } from "react-native";
 import Button from "../components/Button.jsx";
 import Callout from "../components/Callout.jsx";
-import Columns from "../components/Columns.jsx";
 import useDevice from "../hooks/useDevice.js";
 import useServices from "../hooks/useServices.js";
 import { isReceiver } from "../utils/receiverState.js";
@@ -23,29 +22,23 @@ export default function DashboardScreen() {
   const { status, device, reported } = useDevice("connection");
   const connected = status === "connected";
 
-  const camera = (
-    <>
-      <View style={styles.link}>
-        <View style={[styles.dot, connected && styles.connected]} />
-        <Text style={styles.linkText}>{describeLink(connected, reported)}</Text>
-      </View>
-      {connected && !isReceiver(reported) ? (
-        <Callout message="This device is not a receiver. Connect to the receiver for REC, settings and motors." />
-      ) : (
-        <RecControl cameraType={reported.cameraType} connected={connected} />
-      )}
-    </>
-  );
-  const tiles = (
-    <>
-      <DashboardTiles reported={reported} />
-      <Button label="Disconnect" onPress={disconnect} />
-    </>
-  );
-
   return (
     <Screen title={device?.name}>
-      <Columns first={camera} second={tiles} />
+      <View style={styles.camera}>
+        <View style={styles.link}>
+          <View style={[styles.dot, connected && styles.connected]} />
+          <Text style={styles.linkText}>
+            {describeLink(connected, reported)}
+          </Text>
+        </View>
+        {connected && !isReceiver(reported) ? (
+          <Callout message="This device is not a receiver. Connect to the receiver for REC, settings and motors." />
+        ) : (
+          <RecControl cameraType={reported.cameraType} connected={connected} />
+        )}
+      </View>
+      <DashboardTiles reported={reported} />
+      <Button label="Disconnect" onPress={disconnect} />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
-import { centred, colors, type } from "../theme.js";
+import { centred, colors, sizes, type } from "../theme.js";
 
 export default StyleSheet.create({
+  camera: { flexGrow: 1, justifyContent: "center", gap: sizes.gap },
   link: { ...centred, flexDirection: "row", gap: 7 },
   dot: {
     width: 10,

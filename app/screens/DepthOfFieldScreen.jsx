@@ -1,3 +1,4 @@
+import { useKeyboardState } from "react-native-keyboard-controller";
 import Columns from "../components/Columns.jsx";
 import FocusDiagram from "../components/FocusDiagram.jsx";
 import ReadingStrip from "../components/ReadingStrip.jsx";
@@ -10,18 +11,18 @@ import { formatDepth } from "../utils/valueFormat.js";
 import Screen from "./parts/Screen.jsx";
 import ShotForm from "./parts/ShotForm.jsx";
 
+const TITLE = "Depth of Field";
+
 export default function DepthOfFieldScreen() {
   const { value, loaded, set } = useDofSettings();
-  return (
-    <Screen root title="Depth of Field">
-      {loaded && <Calculator settings={value} onSettings={set} />}
-    </Screen>
-  );
+  if (!loaded) return <Screen root title={TITLE} />;
+  return <Calculator settings={value} onSettings={set} />;
 }
 
 function Calculator({ settings, onSettings }) {
   const shot = useShot(settings, onSettings);
   const wide = useWide();
+  const typing = useKeyboardState((keyboard) => keyboard.isVisible);
   const { depth, values } = shot;
   const { near, far, total, hyperfocal } = depth
     ? formatDepth(depth, settings.unit)
@@ -42,10 +43,17 @@ function Calculator({ settings, onSettings }) {
       />
     </>
   );
+  // On a phone, the keyboard pushes the results off the top of the screen.
+  const pinned = typing && !wide && (
+    <ReadingStrip readings={{ Near: near, Far: far, Total: total }} />
+  );
+
   return (
-    <Columns
-      first={results}
-      second={<ShotForm shot={shot} settings={settings} />}
-    />
+    <Screen root title={TITLE} overlay={pinned}>
+      <Columns
+        first={results}
+        second={<ShotForm shot={shot} settings={settings} />}
+      />
+    </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import Columns from "../components/Columns.jsx";
 import EmptyState from "../components/EmptyState.jsx";
 import ErrorText from "../components/ErrorText.jsx";
 import NearbyDevices from "../components/NearbyDevices.jsx";
@@ -35,8 +34,20 @@ export default function DeviceBrowserScreen({ navigation }) {
     );
   }
 
-  const list = (
-    <>
+  return (
+    <Screen
+      root
+      title="Devices"
+      action={
+        scanning
+          ? { label: "Stop", onPress: scan.stop }
+          : { label: "Scan", onPress: scan.start }
+      }
+    >
+      <ScanPulse
+        active={scanning}
+        caption={scanning ? "Scanning for devices…" : "Scan stopped"}
+      />
       <ErrorText message={error} />
       {linked && (
         <Section title="In use">
@@ -65,28 +76,6 @@ export default function DeviceBrowserScreen({ navigation }) {
       {nearby.length === 0 && !linked && (
         <EmptyState message="No devices found. Power on the receiver and keep it near." />
       )}
-    </>
-  );
-
-  return (
-    <Screen
-      root
-      title="Devices"
-      action={
-        scanning
-          ? { label: "Stop", onPress: scan.stop }
-          : { label: "Scan", onPress: scan.start }
-      }
-    >
-      <Columns
-        first={
-          <ScanPulse
-            active={scanning}
-            caption={scanning ? "Scanning for devices…" : "Scan stopped"}
-          />
-        }
-        second={list}
-      />
     </Screen>
   );
 }

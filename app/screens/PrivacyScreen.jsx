@@ -18,7 +18,7 @@ const ON_THE_SERVER = {
   "Error reports":
     "A report holds your description, the app’s version and, if you choose, your devices’ types, serial numbers, firmware and settings. It is not linked to you. The server uses your network address only to limit abuse, and does not store it.",
   "Your account":
-    "Signing in is optional. The server then keeps your e-mail address and your lens maps, deleted ones included. Deleting the account removes them. A note that codes were sent to your address stays for about a day, to limit abuse.",
+    "Signing in is optional. The server then keeps your e-mail address and your lens maps, deleted ones included. Deleting the account removes them. To limit abuse, it also notes when it sent codes to an address. Each new code clears the notes that are over a day old.",
 };
 
 function renderTopics(topics) {

@@ -31,7 +31,9 @@ export function createScanStore(scanner) {
       stopScan = scanner.scan({
         mayAsk,
         onStatus: (status) => set({ status }),
-        onDevice: (device) => seen.set(device.id, device),
+        onDevice(device) {
+          if (device.rssi !== null) seen.set(device.id, device);
+        },
       });
     }
 

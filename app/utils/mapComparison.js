@@ -1,20 +1,23 @@
 import { AXIS_LABELS, settingValueLabel, timeLabel } from "./labels.js";
 import { formatMark, formatPosition } from "./valueFormat.js";
 
-const FACTS = {
+const ALWAYS_SHOWN = {
   Changed: (map) => timeLabel(map.updatedAt),
+  Name: (map) => map.name,
+  Marks: (map) => String(map.marks.length),
+};
+
+const SHOWN_IF_DIFFERENT = {
   State: (map) => (map.deleted ? "Deleted" : "In use"),
   Maker: (map) => map.maker,
-  Name: (map) => map.name,
   Axis: (map) => AXIS_LABELS[map.axis],
   "Focal length": (map) =>
     map.focalLengthMm && formatMark(map.focalLengthMm, "mm"),
   Curve: (map) => settingValueLabel(map.curve),
-  Marks: (map) => String(map.marks.length),
 };
 
-// Rows of { label, local, remote, differs }: the facts, then each mark that
-// the two versions do not agree on.
+// Rows of { label, local, remote, differs }: the main facts, then all that the
+// two versions do not agree on.
 export function compareMaps(local, remote) {
   function row(label, describe) {
     const [mine, theirs] = [local, remote].map(
@@ -32,10 +35,9 @@ export function compareMaps(local, remote) {
       row(`At ${formatPosition(position)}`, (map) => markAt(map, position)),
     );
 
-  return [
-    ...Object.entries(FACTS).map(([label, describe]) => row(label, describe)),
-    ...marks.filter((mark) => mark.differs),
-  ];
+  const rowsOf = (facts) => Object.entries(facts).map((fact) => row(...fact));
+  const details = [...rowsOf(SHOWN_IF_DIFFERENT), ...marks];
+  return [...rowsOf(ALWAYS_SHOWN), ...details.filter(({ differs }) => differs)];
 }
 
 function markAt(map, position) {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { marksOf } from "../lenses.js";
 import { worldWith } from "./lensSteps.js";
 import {
@@ -111,4 +112,14 @@ test("a zoom map holds the focal length to its range", async () => {
   await type("Focal length", "100");
 
   sees("This lens covers 30 to 90 mm.");
+});
+
+test("the limits stay in view while the keyboard is up", async () => {
+  await openCalculator();
+  const keyboardUp = (select) => select({ isVisible: true, height: 300 });
+
+  await useKeyboardState.withImplementation(keyboardUp, async () => {
+    await type("Aperture", "4");
+    seesReading("Near, 2.63 m");
+  });
 });

@@ -1,8 +1,14 @@
+import { marksOf } from "../lenses.js";
 import { turnKnobAQuarter } from "./gestures.js";
-import { openApp, openTab, press, type } from "./user.jsx";
+import { openApp, openConnected, openTab, press, type } from "./user.jsx";
 import { createWorld } from "./world.js";
 
 export const COOKE_ROW = /^Cooke S4\/i 50mm, focus/;
+export const IRIS = {
+  axis: "iris",
+  unit: "fstop",
+  marks: marksOf({ 0: 4, 60000: 16 }),
+};
 
 // Each of `maps` says how one stored map differs from the usual Cooke.
 export async function worldWith(maps, options) {
@@ -29,4 +35,23 @@ export async function addMarks(...texts) {
     await type("Mark value", text);
     await press("Add Mark");
   }
+}
+
+export async function editStoredMap(changes = {}) {
+  const world = await openLensMaps([changes]);
+  await press(COOKE_ROW);
+  return world;
+}
+
+export async function editWithMotor() {
+  const world = await openConnected("Lens Maps", await worldWith([{}]));
+  await press(COOKE_ROW);
+  return world;
+}
+
+export async function mountLens(maps = [{}, IRIS]) {
+  const world = await openConnected("Motor Control", await worldWith(maps));
+  await press("Lens, None");
+  await press(/^Cooke S4/);
+  return world;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { writeLensFile } from "../../app/utils/lensFile.js";
-import { fileOf, lensContent, marksOf } from "../lenses.js";
-import { COOKE_ROW, openLensMaps, worldWith } from "./lensSteps.js";
+import { fileOf, lensContent } from "../lenses.js";
+import { COOKE_ROW, IRIS, openLensMaps, worldWith } from "./lensSteps.js";
 import {
   control,
   openConnected,
@@ -13,11 +13,6 @@ import {
   wait,
 } from "./user.jsx";
 
-const IRIS = {
-  axis: "iris",
-  unit: "fstop",
-  marks: marksOf({ 0: 2, 60000: 16 }),
-};
 const ZOOM_LENS = { maker: "Angénieux", name: "EZ-1" };
 const COOKE_MENU = "Actions for Cooke S4/i 50mm, focus";
 const MAIN_MENU = "Import, share and account";

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { selectionAsync } from "expo-haptics";
 import { marksOf } from "../lenses.js";
 import { dragSlider, touchSlider } from "./gestures.js";
-import { worldWith } from "./lensSteps.js";
+import { IRIS, mountLens } from "./lensSteps.js";
 import {
   connect,
   control,
@@ -18,35 +18,12 @@ import {
   wait,
 } from "./user.jsx";
 
-const IRIS = {
-  axis: "iris",
-  unit: "fstop",
-  marks: marksOf({ 0: 4, 60000: 16 }),
-};
 const ZOOM = {
   axis: "zoom",
   unit: "mm",
   marks: marksOf({ 0: 50, 40000: 150 }),
 };
 const positions = (receiver) => receiver.getState().positions;
-const actions = (receiver) =>
-  receiver.received("calibrate").map((frame) => frame.payload.action);
-
-async function mountLens(maps = [{}, IRIS]) {
-  const world = await openConnected("Motor Control", await worldWith(maps));
-  await press("Lens, None");
-  await press(/^Cooke S4/);
-  return world;
-}
-
-async function startCalibration(switches) {
-  const world = await mountLens();
-  world.aCam.set(switches);
-  for (const name of ["Calibrate", "Calibrate Motor 1", "Start Calibration"])
-    await press(name);
-  await wait();
-  return world;
-}
 
 test("Motor Control says that it is for testing", async () => {
   await openConnected("Motor Control");
@@ -134,14 +111,11 @@ test("a screen reader can step a slider", async () => {
   expect(positions(aCam)[1]).toBe(1311);
 });
 
-async function openBCamMotors() {
+test("an axis with no motor has no slider", async () => {
   await openApp();
   await connect("B Cam");
   await press(/^Motor Control/);
-}
 
-test("an axis with no motor has no slider", async () => {
-  await openBCamMotors();
   sees("Iris");
   seesNo("Zoom");
 });
@@ -191,79 +165,4 @@ test.each([
   await press(/^Motor Control/);
 
   expect(control(row)).toBeOnTheScreen();
-});
-
-test("a slipped gear hides the lens readings", async () => {
-  const { aCam } = await mountLens();
-
-  await meanwhile(() => aCam.slipGear(1));
-
-  sees(/The focus motor needs calibration/);
-  seesNo(/′/);
-});
-
-test("a receiver without the extra offers no calibration", async () => {
-  await openBCamMotors();
-  seesNo("Calibrate");
-});
-
-test("calibration asks first", async () => {
-  const { aCam } = await openConnected("Motor Control");
-
-  for (const name of ["Calibrate", "Calibrate Motor 1", "Cancel"])
-    await press(name);
-  await wait();
-
-  expect(actions(aCam)).toEqual([]);
-});
-
-test("calibration is off while recording", async () => {
-  const { aCam } = await openConnected("Motor Control");
-  await press("Calibrate");
-  await meanwhile(aCam.pressCameraRec);
-  expect(control("Calibrate Motor 1")).toBeDisabled();
-});
-
-test("a finished calibration brings the readings back", async () => {
-  await startCalibration({});
-  await press("Back");
-  seesNo("≈ 8′ 2″");
-
-  await wait(4000);
-
-  sees("≈ 8′ 2″");
-});
-
-test("a failed calibration keeps the readings hidden", async () => {
-  await startCalibration({ lensJammed: true });
-  await press("Back");
-
-  await wait(4000);
-
-  sees(/The focus motor failed its calibration/);
-  seesNo(/′/);
-});
-
-test("a calibration can be stopped", async () => {
-  const { aCam } = await startCalibration({});
-
-  await press("Stop Motor 1");
-  await wait();
-
-  expect(actions(aCam)).toEqual(["start", "stop"]);
-});
-
-test("Disconnect stops a calibration first", async () => {
-  const { aCam } = await startCalibration({ gearLoose: true });
-
-  for (const name of ["Back", "Back", "Disconnect"]) await press(name);
-  await wait();
-
-  expect(actions(aCam)).toEqual(["start", "stop"]);
-});
-
-test("a calibration that the app stops says why", async () => {
-  await startCalibration({ gearLoose: true });
-  await wait(30_000);
-  sees(/no end stops found in 30 s/);
 });

@@ -1,9 +1,10 @@
 import { useState } from "react";
-import { SectionList } from "react-native";
+import { ScrollView, SectionList, View } from "react-native";
 import ConfirmDialog from "../../components/ConfirmDialog.jsx";
 import Heading from "../../components/Heading.jsx";
 import LensMapRow from "../../components/LensMapRow.jsx";
 import Menu from "../../components/Menu.jsx";
+import useWide from "../../components/useWide.js";
 import { mapLabel } from "../../utils/labels.js";
 import { groupByMaker } from "../../utils/lensList.js";
 import styles from "./LensMapList.styles.js";
@@ -16,6 +17,7 @@ export default function LensMapList({
   empty,
   onOpen,
 }) {
+  const wide = useWide();
   const [menuFor, setMenuFor] = useState(null);
   const [deleting, setDeleting] = useState(null);
 
@@ -58,8 +60,19 @@ export default function LensMapList({
   ];
 
   return (
-    <>
+    <View style={styles.panes}>
+      {wide && (
+        <View style={styles.side}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {header}
+          </ScrollView>
+        </View>
+      )}
       <SectionList
+        style={styles.list}
         sections={groupByMaker(maps)}
         renderItem={renderItem}
         renderSectionHeader={({ section }) => (
@@ -70,7 +83,7 @@ export default function LensMapList({
         windowSize={7}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListHeaderComponent={header}
+        ListHeaderComponent={wide ? null : header}
         ListEmptyComponent={empty}
         contentContainerStyle={styles.content}
       />
@@ -90,6 +103,6 @@ export default function LensMapList({
           onClose={() => setDeleting(null)}
         />
       )}
-    </>
+    </View>
   );
 }

@@ -2,6 +2,9 @@ import { StyleSheet } from "react-native";
 import { sizes } from "../../theme.js";
 
 export default StyleSheet.create({
+  panes: { flex: 1, flexDirection: "row" },
+  side: { flex: 2, marginRight: -sizes.margin },
+  list: { flex: 3 },
   content: {
     flexGrow: 1,
     paddingHorizontal: sizes.margin,

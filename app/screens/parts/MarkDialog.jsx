@@ -40,6 +40,7 @@ export default function MarkDialog({
 
   return (
     <Sheet
+      form
       title={`The ${printed} mark`}
       action={{ label: "Done", onPress: handleDone }}
       onClose={onClose}

@@ -10,6 +10,7 @@ export default function SavePresetDialog({ settings, onClose }) {
     saving.mutate({ name, settings }, { onSuccess: onClose });
   return (
     <Sheet
+      form
       title="Save as a preset"
       action={{
         label: "Save Preset",
