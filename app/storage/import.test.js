@@ -73,3 +73,15 @@ test("two maps of one name in a file are both kept", async () => {
   await importMaps(phone, [lensContent(), lensContent({ focalLengthMm: 52 })]);
   assert.deepEqual(await phone.names(), ["S4/i 50mm", "S4/i 50mm (2)"]);
 });
+
+test("more full maps than fit one statement are all imported", async () => {
+  const phone = createPhone();
+  const marks = marksOf(Array.from({ length: 64 }, (_, index) => index + 1));
+  const maps = Array.from({ length: 201 }, (_, index) =>
+    lensContent({ name: `No. ${100 + index}`, marks }),
+  );
+
+  await importMaps(phone, maps);
+
+  assert.deepEqual(await library(phone), maps.map(contentOf));
+});

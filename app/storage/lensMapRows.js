@@ -35,8 +35,8 @@ export async function selectMap(sql, id) {
   return map;
 }
 
-export async function writeMap(sql, map) {
-  const row = {
+function toRow(map) {
+  return {
     id: map.id,
     map_key: mapKey(map),
     maker: map.maker,
@@ -54,25 +54,59 @@ export async function writeMap(sql, map) {
     refusal: null,
     renamed_from: map.renamedFrom ?? null,
   };
-  const columns = Object.keys(row);
+}
+
+export function placeholders(values) {
+  return `(${values.map(() => "?")})`;
+}
+
+// Each statement is a round trip to native code, so many maps share three.
+// SQLite takes 32,766 values in one, which this many full maps stay under.
+const MAPS_PER_BATCH = 100;
+
+export async function writeMaps(sql, maps, onProgress = () => {}) {
+  // In key order, a batch fills a few pages instead of touching them all.
+  const sorted = [...maps].sort((a, b) => (a.id < b.id ? -1 : 1));
+  for (let done = 0; done < maps.length; done += MAPS_PER_BATCH) {
+    onProgress(done / maps.length);
+    await writeBatch(sql, sorted.slice(done, done + MAPS_PER_BATCH));
+  }
+}
+
+async function writeBatch(sql, maps) {
+  const rows = maps.map(toRow);
+  const columns = Object.keys(rows[0]);
   await sql.runAsync(
-    `INSERT INTO lens_maps (${columns}) VALUES (${columns.map(() => "?")})
-     ON CONFLICT DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`)}`,
-    Object.values(row),
+    `INSERT INTO lens_maps (${columns})
+     VALUES ${rows.map(() => placeholders(columns))}
+     ON CONFLICT DO UPDATE
+     SET ${columns.map((name) => `${name} = excluded.${name}`)}`,
+    rows.flatMap(Object.values),
   );
 
-  await sql.runAsync("DELETE FROM lens_marks WHERE lens_map_id = ?", [map.id]);
+  const ids = maps.map((map) => map.id);
   await sql.runAsync(
-    `INSERT INTO lens_marks VALUES ${map.marks.map((_, order) => `(?1, ${order}, ?, ?, ?)`)}`,
-    [
-      map.id,
-      ...map.marks.flatMap(({ id, position, value }) => [
-        id,
-        position,
-        value === Infinity ? null : value,
-      ]),
-    ],
+    `DELETE FROM lens_marks WHERE lens_map_id IN ${placeholders(ids)}`,
+    ids,
   );
+
+  const marks = maps.flatMap((map) =>
+    map.marks.map(({ id, position, value }, order) => [
+      map.id,
+      order,
+      id,
+      position,
+      value === Infinity ? null : value,
+    ]),
+  );
+  await sql.runAsync(
+    `INSERT INTO lens_marks VALUES ${marks.map(placeholders)}`,
+    marks.flat(),
+  );
+}
+
+export function writeMap(sql, map) {
+  return writeMaps(sql, [map]);
 }
 
 // A change made on this phone. It waits for sync, unless a conflict does first.

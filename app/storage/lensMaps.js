@@ -1,5 +1,6 @@
 import { AXES } from "../../common/lensAxes.js";
 import { mapKey, sameContent } from "../../common/lensIdentity.js";
+import { nextCopyName } from "../utils/copyName.js";
 import { draftTable } from "./jsonTables.js";
 import {
   edited,
@@ -8,6 +9,7 @@ import {
   selectMap,
   selectMaps,
   writeMap,
+  writeMaps,
 } from "./lensMapRows.js";
 
 // With nobody signed in, a map is not waiting for anything: it is just local.
@@ -28,23 +30,16 @@ export function createLensMaps(database, newId) {
     );
   }
 
-  async function insertUnderFreeName(sql, content) {
-    const map = newMap(newId(), content);
-    map.name = await freeName(sql, map);
-    await writeMap(sql, map);
-    return map;
-  }
-
   const isAsSeen = (stored, seen) =>
     Boolean(stored && seen) && !stored.deleted && sameContent(stored, seen);
 
   async function saveContent(sql, { id, base, content }) {
     const stored = await selectMap(sql, id);
     if (stored && !isAsSeen(stored, base)) {
-      return {
-        outcome: "copied",
-        map: await insertUnderFreeName(sql, content),
-      };
+      const copy = newMap(newId(), content);
+      copy.name = await freeName(sql, copy);
+      await writeMap(sql, copy);
+      return { outcome: "copied", map: copy };
     }
     if (isAsSeen(stored, content)) return { outcome: "saved", map: stored };
 
@@ -54,14 +49,26 @@ export function createLensMaps(database, newId) {
     return { outcome: "saved", map };
   }
 
-  async function importOne(sql, { content, replaces }) {
+  async function importAll(sql, writes, onProgress) {
+    const rows = await sql.getAllAsync(
+      "SELECT map_key FROM lens_maps WHERE NOT deleted",
+    );
+    const taken = new Set(rows.map((row) => row.map_key));
+    const maps = [];
+    for (const write of writes) maps.push(await toImported(sql, write, taken));
+    await writeMaps(sql, maps, onProgress);
+  }
+
+  async function toImported(sql, { content, replaces }, taken) {
     const marks = content.marks.map((mark) => ({ ...mark, id: newId() }));
     const stored = replaces && (await selectMap(sql, replaces.id));
-    if (isAsSeen(stored, replaces)) {
-      await writeMap(sql, edited(stored, { ...content, marks }));
-    } else {
-      await insertUnderFreeName(sql, { ...content, marks });
-    }
+    if (isAsSeen(stored, replaces))
+      return edited(stored, { ...content, marks });
+
+    const map = newMap(newId(), { ...content, marks });
+    while (taken.has(mapKey(map))) map.name = nextCopyName(map.name);
+    taken.add(mapKey(map));
+    return map;
   }
 
   return {
@@ -93,12 +100,7 @@ export function createLensMaps(database, newId) {
         await draftTable.remove(sql, id);
       }),
 
-    importAll: (writes, onProgress = () => {}) =>
-      database.write(async (sql) => {
-        for (const [index, write] of writes.entries()) {
-          await importOne(sql, write);
-          onProgress((index + 1) / writes.length);
-        }
-      }),
+    importAll: (writes, onProgress) =>
+      database.write((sql) => importAll(sql, writes, onProgress)),
   };
 }

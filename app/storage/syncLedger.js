@@ -2,26 +2,48 @@ import { sameVersion } from "../../common/lensIdentity.js";
 import { nextCopyName } from "../utils/copyName.js";
 import { selectAccount } from "./account.js";
 import { conflictTable, outboxTable } from "./jsonTables.js";
-import { edited, freeName, selectMap, writeMap } from "./lensMapRows.js";
+import {
+  edited,
+  freeName,
+  placeholders,
+  selectMap,
+  selectMaps,
+  writeMap,
+  writeMaps,
+} from "./lensMapRows.js";
 
 // A map that was deleted before it was ever sent has nothing to tell the cloud.
 export const UNSENT = `sync_state = 'pending'
   AND (NOT deleted OR remote_version IS NOT NULL OR id IN (SELECT key FROM outbox))`;
 
-export async function adoptRemote(sql, remote) {
-  await writeMap(sql, { ...remote, syncState: "synced" });
-  await conflictTable.remove(sql, remote.id);
+export async function adoptRemotes(sql, remotes) {
+  const ids = remotes.map((remote) => remote.id);
+  await writeMaps(
+    sql,
+    remotes.map((remote) => ({ ...remote, syncState: "synced" })),
+  );
+  await sql.runAsync(
+    `DELETE FROM conflicts WHERE key IN ${placeholders(ids)}`,
+    ids,
+  );
 }
 
-async function meetRemote(sql, local, remote) {
-  if (!local || local.syncState === "synced" || sameVersion(local, remote)) {
-    return adoptRemote(sql, remote);
+// Each meeting is { local, remote }. The remote version wins, unless that would
+// overwrite an edit made here.
+async function meetRemotes(sql, meetings) {
+  const winners = [];
+  for (const { local, remote } of meetings) {
+    if (!local || local.syncState === "synced" || sameVersion(local, remote)) {
+      winners.push(remote);
+      continue;
+    }
+    await conflictTable.put(sql, remote.id, remote);
+    await sql.runAsync(
+      "UPDATE lens_maps SET sync_state = 'conflict' WHERE id = ?",
+      [remote.id],
+    );
   }
-  await conflictTable.put(sql, remote.id, remote);
-  await sql.runAsync(
-    "UPDATE lens_maps SET sync_state = 'conflict' WHERE id = ?",
-    [remote.id],
-  );
+  await adoptRemotes(sql, winners);
 }
 
 // What one sync run writes down. Each step is a transaction, and throws if the
@@ -77,7 +99,7 @@ export function createSyncLedger(database, epoch) {
       ),
 
     conflicted: (sent, remote) =>
-      answer(sent, (sql, local) => meetRemote(sql, local, remote)),
+      answer(sent, (sql, local) => meetRemotes(sql, [{ local, remote }])),
 
     nameTaken: (sent) =>
       answer(sent, async (sql, local, changed) => {
@@ -100,11 +122,18 @@ export function createSyncLedger(database, epoch) {
 
     pulled: ({ maps, cursor, more }) =>
       step(async (sql) => {
-        for (const remote of maps) {
-          const local = await selectMap(sql, remote.id);
-          const isNews = remote.remoteVersion > (local?.remoteVersion ?? 0);
-          if (isNews) await meetRemote(sql, local, remote);
-        }
+        const ids = maps.map((map) => map.id);
+        const locals = await selectMaps(sql, `id IN ${placeholders(ids)}`, ids);
+        const news = maps
+          .map((remote) => ({
+            remote,
+            local: locals.find(({ id }) => id === remote.id),
+          }))
+          .filter(
+            ({ local, remote }) =>
+              remote.remoteVersion > (local?.remoteVersion ?? 0),
+          );
+        await meetRemotes(sql, news);
         await sql.runAsync(
           "UPDATE account SET cursor = ?, last_sync_at = coalesce(?, last_sync_at)",
           [cursor, more ? null : new Date().toISOString()],

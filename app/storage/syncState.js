@@ -1,6 +1,6 @@
 import { conflictTable } from "./jsonTables.js";
 import { selectMap } from "./lensMapRows.js";
-import { adoptRemote, createSyncLedger, UNSENT } from "./syncLedger.js";
+import { adoptRemotes, createSyncLedger, UNSENT } from "./syncLedger.js";
 
 export function createSyncState(database) {
   return {
@@ -44,7 +44,7 @@ export function createSyncState(database) {
     keepRemote: ({ id }) =>
       database.write(async (sql) => {
         const remote = await conflictTable.get(sql, id);
-        if (remote) await adoptRemote(sql, remote);
+        if (remote) await adoptRemotes(sql, [remote]);
       }),
   };
 }
