@@ -103,3 +103,14 @@ test("REC goes ahead of waiting positions", async () => {
   const types = rig.aCam.log.getState().frames.map((frame) => frame.type);
   assert.deepEqual(types.slice(1), ["motorPos", "rec", "motorPos", "motorPos"]);
 });
+
+test("nothing is sent when the camera type is none", async () => {
+  const rig = await connectedRig();
+  rig.aCam.change({ cameraType: "none" });
+  await rig.wait(100);
+
+  rig.recording().request("start");
+  await rig.wait(500);
+
+  assert.deepEqual(rig.aCam.received("rec"), []);
+});

@@ -1,4 +1,6 @@
-import { DeviceEventEmitter } from "react-native";
+import { DeviceEventEmitter, NativeModules, Platform } from "react-native";
+import { createKit } from "../../dev/simulator/kit.js";
+import { createSimulatedRadio } from "../../dev/simulator/radio.js";
 
 const EVENTS = [
   "ScanEvent",
@@ -17,7 +19,7 @@ const native =
 
 // What react-native-ble-plx's JavaScript expects of its native half, answered
 // by the simulated radio.
-export function createNativeBleModule({ manager, conditions }) {
+function createNativeBleModule({ manager, conditions }) {
   const monitors = new Map();
   conditions.subscribe((now, before) => {
     if (now.adapter !== before.adapter) emit("StateChangeEvent", now.adapter);
@@ -50,7 +52,7 @@ export function createNativeBleModule({ manager, conditions }) {
     ...Object.fromEntries(EVENTS.map((name) => [name, name])),
     addListener() {},
     removeListeners() {},
-    createClient: jest.fn(),
+    createClient() {},
     async destroyClient() {},
     state: async () => conditions.getState().adapter,
     startDeviceScan: (uuids, options) =>
@@ -82,4 +84,11 @@ export function nativeListenerCount() {
     (sum, name) => sum + DeviceEventEmitter.listenerCount(name),
     0,
   );
+}
+
+export function installRadio() {
+  const { aCam } = createKit();
+  const radio = createSimulatedRadio([aCam], { platform: Platform.OS });
+  Object.assign(NativeModules.BlePlx, createNativeBleModule(radio));
+  return { aCam, radio };
 }

@@ -73,3 +73,10 @@ export async function turnKnobAQuarter() {
   await finger.toHour(3);
   await finger.lift();
 }
+
+// Asks the native screen that holds the control.
+export function backSwipeIsOn(name) {
+  let element = control(name);
+  while (element.type !== "RNSScreen") element = element.parent;
+  return element.props.gestureEnabled ?? true;
+}

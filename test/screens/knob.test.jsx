@@ -1,7 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { touchKnob, turnKnobAQuarter } from "./gestures.js";
-import { addMarks, editStoredMap, editWithMotor } from "./lensSteps.js";
-import { meanwhile, readerAction, sees, wait } from "./user.jsx";
+import { backSwipeIsOn, touchKnob, turnKnobAQuarter } from "./gestures.js";
+import {
+  addMarks,
+  COOKE_ROW,
+  editStoredMap,
+  editWithMotor,
+} from "./lensSteps.js";
+import { meanwhile, press, readerAction, sees, wait } from "./user.jsx";
 
 const focusOf = (receiver) => receiver.getState().positions[0];
 
@@ -83,4 +88,21 @@ test("no mark is added while the motor needs calibration", async () => {
   await addMarks("9");
 
   sees("Marks · 3 of 64");
+});
+
+test("leaving the editor mid-drag lets go of the motor", async () => {
+  const { aCam } = await editWithMotor();
+  await touchKnob().toHour(3);
+  await press("Back");
+  await wait();
+
+  await meanwhile(() => aCam.turnHandController("focus", 500));
+  await press(COOKE_ROW);
+
+  sees("Position 500");
+});
+
+test("the back swipe cannot take over the knob", async () => {
+  await editStoredMap();
+  expect(backSwipeIsOn("Focus knob")).toBe(false);
 });

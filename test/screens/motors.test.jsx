@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { selectionAsync } from "expo-haptics";
 import { marksOf } from "../lenses.js";
-import { dragSlider, touchSlider } from "./gestures.js";
+import { backSwipeIsOn, dragSlider, touchSlider } from "./gestures.js";
 import { IRIS, mountLens } from "./lensSteps.js";
 import {
   connect,
@@ -103,6 +103,11 @@ test("a drag moves nothing while the app is in the background", async () => {
   await setAppState("active");
 
   expect(aCam.received("motorPos")).toEqual([]);
+});
+
+test("the back swipe cannot take over a slider", async () => {
+  await openConnected("Motor Control");
+  expect(backSwipeIsOn("Focus")).toBe(false);
 });
 
 test("a screen reader can step a slider", async () => {

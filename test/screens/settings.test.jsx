@@ -4,6 +4,7 @@ import {
   connect,
   control,
   meanwhile,
+  openApp,
   openConnected,
   press,
   restart,
@@ -94,6 +95,16 @@ test("two motors may share a class, with a warning", async () => {
 
   sees("Two motors on Focus");
   expect(aCam.getState().motors[1].motorClass).toBe("focus");
+});
+
+test("an empty slot does not count as a second motor", async () => {
+  await openApp();
+  await connect("B Cam");
+  await press(/^Device Settings/);
+
+  await press("Motor 3 class: Focus");
+
+  seesNo(/motors on/);
 });
 
 test("a change made on the receiver shows up", async () => {
