@@ -2,7 +2,7 @@ import * as z from "zod";
 import { AXES, AXIS_UNITS, MAX_POSITION } from "./lensAxes.js";
 import { findMarkFault, sortMarks } from "./markRules.js";
 
-export const MAX_MAKER_LENGTH = 40;
+const MAX_MAKER_LENGTH = 40;
 export const MAX_NAME_LENGTH = 60;
 export const MIN_VALUE = 0.01;
 export const MAX_VALUE = 100_000;

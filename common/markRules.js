@@ -1,4 +1,4 @@
-export const MIN_MARKS = 2;
+const MIN_MARKS = 2;
 export const MAX_MARKS = 64;
 
 export function sortMarks(marks) {

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-export const MIN_REPORT_LENGTH = 10;
+const MIN_REPORT_LENGTH = 10;
 export const MAX_REPORT_LENGTH = 2000;
 
 const word = z.string();

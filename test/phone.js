@@ -4,7 +4,7 @@ import { createStorage } from "../app/storage/storage.js";
 import { lensContent } from "./lenses.js";
 import { createSqlite } from "./sqlite.js";
 
-export function createTokenVault() {
+function createTokenVault() {
   let stored = null;
   return {
     get: async () => stored,

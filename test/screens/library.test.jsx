@@ -151,7 +151,7 @@ test("an import overwrites nothing unasked", async () => {
 
 test("a broken file is refused with the place of its fault", async () => {
   const world = await openLensMaps();
-  await chooseFile(world, writeLensFile([lensContent({ unit: "yd" })]));
+  await chooseFile(world, writeLensFile([lensContent({ unit: "mm" })]));
   sees('Map 1 (Cooke S4/i 50mm), "unit": The unit for focus is ft or m.');
 });
 
