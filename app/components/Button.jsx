@@ -1,5 +1,5 @@
 import { Pressable, Text } from "react-native";
-import { colors } from "../theme.js";
+import { colors, TIGHT_TEXT_SCALE } from "../theme.js";
 import styles from "./Button.styles.js";
 import Icon from "./Icon.jsx";
 import Spinner from "./Spinner.jsx";
@@ -11,6 +11,7 @@ const LABEL_COLORS = {
   plain: colors.accent,
 };
 
+// A `tight` button shares a line that cannot wrap.
 export default function Button({
   label,
   name = label,
@@ -18,7 +19,7 @@ export default function Button({
   kind = "outline",
   busy = false,
   disabled = false,
-  maxTextScale,
+  tight,
   onPress,
   style,
   labelStyle,
@@ -34,6 +35,7 @@ export default function Button({
       style={({ pressed }) => [
         styles.button,
         styles[kind],
+        tight && styles.tight,
         disabled && kind !== "plain" && styles.disabled,
         pressed && styles.pressed,
         style,
@@ -43,7 +45,7 @@ export default function Button({
       {icon && !busy && <Icon name={icon} size={22} color={color} />}
       {label && (
         <Text
-          maxFontSizeMultiplier={maxTextScale}
+          maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
           style={[styles.label, { color }, labelStyle]}
         >
           {label}

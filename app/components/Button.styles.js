@@ -16,6 +16,7 @@ export default StyleSheet.create({
   outline: { borderWidth: 1, borderColor: colors.outline },
   danger: { borderWidth: 1, borderColor: colors.recordingLine },
   plain: { minHeight: sizes.touch, paddingHorizontal: sizes.gap },
+  tight: { flexShrink: 1 },
   disabled: { borderColor: colors.card, backgroundColor: colors.card },
   pressed: { opacity: 0.6 },
   label: { ...type.row, flexShrink: 1, textAlign: "center" },

@@ -57,7 +57,9 @@ export default function RulerSlider({
           <RulerScale map={map} length={length} />
         </View>
         {!disabled && (
-          <Animated.View style={[styles.thumb, lift]}>
+          <Animated.View
+            style={[styles.thumb, map && styles.besideMarks, lift]}
+          >
             <View style={styles.line} />
           </Animated.View>
         )}

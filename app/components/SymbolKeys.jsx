@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { TIGHT_TEXT_SCALE } from "../theme.js";
 import Button from "./Button.jsx";
 import styles from "./SymbolKeys.styles.js";
 
@@ -19,7 +18,7 @@ export default function SymbolKeys({ unit, text, onChangeText }) {
           label={label}
           name={name}
           kind="plain"
-          maxTextScale={TIGHT_TEXT_SCALE}
+          tight
           onPress={() => onChangeText(press(text))}
           style={styles.key}
           labelStyle={styles.sign}

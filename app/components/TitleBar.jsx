@@ -5,8 +5,7 @@ import styles from "./TitleBar.styles.js";
 
 // `left` and `right` are each the props of a Button, or nothing.
 export default function TitleBar({ title, left, right }) {
-  const button = (props) =>
-    props && <Button kind="plain" maxTextScale={TIGHT_TEXT_SCALE} {...props} />;
+  const button = (props) => props && <Button kind="plain" tight {...props} />;
   return (
     <View style={styles.bar}>
       <View style={styles.left}>{button(left)}</View>

@@ -9,6 +9,7 @@ export default function GoToMark({ axis, map, onDrive }) {
   return (
     <>
       <Button
+        tight
         label="Go to…"
         name={`Go to ${axis} mark`}
         disabled={!map}

@@ -19,6 +19,7 @@ export default function LostLinkBanner() {
         {message}
       </Text>
       <Button
+        tight
         label="Disconnect"
         name="Disconnect, stop reconnecting"
         kind="plain"

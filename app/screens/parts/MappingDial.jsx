@@ -88,7 +88,7 @@ export default function MappingDial({ draft, freeKnob, onChange }) {
         onChangeText={entry.type}
         onSubmit={handleAdd}
       >
-        <Button label="Add Mark" kind="primary" onPress={handleAdd} />
+        <Button tight label="Add Mark" kind="primary" onPress={handleAdd} />
       </MarkEntry>
     </>
   );
