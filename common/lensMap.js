@@ -27,20 +27,17 @@ function oneOf(words, message) {
   return z.string(message).trim().toLowerCase().pipe(z.enum(words, message));
 }
 
-// JSON has no Infinity, so an ∞ mark travels as "inf".
 const markSchema = z.object({
   position: z
     .int(`A position is a whole number from 0 to ${MAX_POSITION}.`)
     .min(0)
     .max(MAX_POSITION),
-  value: z
-    .custom(
-      (value) =>
-        value === "inf" ||
-        (typeof value === "number" && value >= MIN_VALUE && value <= MAX_VALUE),
-      `A value is a number from ${MIN_VALUE} to ${MAX_VALUE}, or "inf".`,
-    )
-    .transform((value) => (value === "inf" ? Infinity : value)),
+  value: z.custom(
+    (value) =>
+      value === "inf" ||
+      (typeof value === "number" && value >= MIN_VALUE && value <= MAX_VALUE),
+    `A value is a number from ${MIN_VALUE} to ${MAX_VALUE}, or "inf".`,
+  ),
 });
 
 const contentFields = {
@@ -95,9 +92,18 @@ export function readLensRecord(json) {
   return read(recordSchema, json);
 }
 
+// JSON has no Infinity, so there an ∞ mark is "inf".
 export function toJsonForm(map) {
+  return replaceValue(map, Infinity, "inf");
+}
+
+export function fromJsonForm(map) {
+  return replaceValue(map, "inf", Infinity);
+}
+
+function replaceValue(map, old, value) {
   const marks = map.marks.map((mark) =>
-    mark.value === Infinity ? { ...mark, value: "inf" } : mark,
+    mark.value === old ? { ...mark, value } : mark,
   );
   return { ...map, marks };
 }
@@ -105,8 +111,9 @@ export function toJsonForm(map) {
 function read(schema, json) {
   const { data, error } = schema.safeParse(json);
   if (error) return { fault: toFault(error.issues[0]) };
-  const fault = findRuleFault(data);
-  return fault ? { fault } : { map: { ...data, marks: sortMarks(data.marks) } };
+  const map = fromJsonForm({ ...data, marks: sortMarks(data.marks) });
+  const fault = findRuleFault(map);
+  return fault ? { fault } : { map };
 }
 
 function toFault({ path: [field, markIndex], message }) {

@@ -22,10 +22,11 @@ export function createSqlite(filename = ":memory:") {
   };
 }
 
-// From now on, writing marks fails as on a full disk.
-export function fillDisk(sql, { when = "1" } = {}) {
+// Past `roomFor` maps, writing marks fails as on a full disk.
+export function fillDisk(sql, { roomFor = 0 } = {}) {
   return sql.execAsync(
-    `CREATE TRIGGER full_disk BEFORE INSERT ON lens_marks WHEN ${when}
+    `CREATE TRIGGER full_disk BEFORE INSERT ON lens_marks
+     WHEN (SELECT count(*) FROM lens_marks) >= ${roomFor}
      BEGIN SELECT raise(ABORT, 'database or disk is full'); END`,
   );
 }

@@ -3,11 +3,15 @@ import test from "node:test";
 import * as fc from "fast-check";
 import { mapKey } from "../../common/lensIdentity.js";
 import { soundLensContent } from "../../test/arbitraries.js";
-import { contentOf, fileOf, lensContent, marksOf } from "../../test/lenses.js";
+import { contentOf, fileOf, lensContent } from "../../test/lenses.js";
 import { createPhone } from "../../test/phone.js";
 import { fillDisk } from "../../test/sqlite.js";
 import { importWrites, planImport } from "../utils/importPlan.js";
 import { readLensFile, writeLensFile } from "../utils/lensFile.js";
+
+const MANY = Array.from({ length: 201 }, (_, index) =>
+  lensContent({ name: `No. ${100 + index}` }),
+);
 
 const library = async (phone) => (await phone.lensMaps.getAll()).map(contentOf);
 
@@ -43,13 +47,9 @@ test("export then import gives back the same library", async () => {
 test("an import that fails halfway writes nothing", async () => {
   const phone = createPhone();
   await phone.lensMaps.list();
-  await fillDisk(phone.sql, { when: "new.position = 777" });
-  const second = lensContent({
-    name: "Second",
-    marks: marksOf({ 0: 1, 777: 2 }),
-  });
+  await fillDisk(phone.sql, { roomFor: 150 });
 
-  await assert.rejects(importMaps(phone, [lensContent(), second]));
+  await assert.rejects(importMaps(phone, MANY), /disk is full/);
 
   assert.deepEqual(await library(phone), []);
 });
@@ -74,14 +74,8 @@ test("two maps of one name in a file are both kept", async () => {
   assert.deepEqual(await phone.names(), ["S4/i 50mm", "S4/i 50mm (2)"]);
 });
 
-test("more full maps than fit one statement are all imported", async () => {
+test("more maps than fit one batch are all imported", async () => {
   const phone = createPhone();
-  const marks = marksOf(Array.from({ length: 64 }, (_, index) => index + 1));
-  const maps = Array.from({ length: 201 }, (_, index) =>
-    lensContent({ name: `No. ${100 + index}`, marks }),
-  );
-
-  await importMaps(phone, maps);
-
-  assert.deepEqual(await library(phone), maps.map(contentOf));
+  await importMaps(phone, MANY);
+  assert.deepEqual(await library(phone), MANY.map(contentOf));
 });

@@ -1,8 +1,4 @@
-// Only a mark's `value` can be infinite, and JSON would turn it into null.
-const replacer = (key, value) => (value === Infinity ? "inf" : value);
-const reviver = (key, value) =>
-  key === "value" && value === "inf" ? Infinity : value;
-const parse = (row) => JSON.parse(row.json, reviver);
+import { fromStored, toStored } from "./storedJson.js";
 
 // For things that are only ever read and written whole.
 function jsonTable(name) {
@@ -12,18 +8,18 @@ function jsonTable(name) {
         `SELECT json FROM ${name} WHERE key = ?`,
         [key],
       );
-      return row && parse(row);
+      return row && fromStored(row.json);
     },
     async all(sql) {
       const rows = await sql.getAllAsync(
         `SELECT json FROM ${name} ORDER BY rowid`,
       );
-      return rows.map(parse);
+      return rows.map((row) => fromStored(row.json));
     },
     async put(sql, key, value) {
       await sql.runAsync(
         `INSERT INTO ${name} VALUES (?, ?) ON CONFLICT DO UPDATE SET json = excluded.json`,
-        [key, JSON.stringify(value, replacer)],
+        [key, toStored(value)],
       );
     },
     async remove(sql, key) {

@@ -1,33 +1,22 @@
 import { mapKey } from "../../common/lensIdentity.js";
 import { nextCopyName } from "../utils/copyName.js";
+import { fromStored, toStored } from "./storedJson.js";
 
 // `where` is SQL written in this folder, never a user's text.
 export async function selectMaps(sql, where, params = []) {
   const rows = await sql.getAllAsync(
     `SELECT id, maker, name, axis, unit, focal_length_mm AS focalLengthMm,
        curve, created_at AS createdAt, updated_at AS updatedAt, deleted,
-       sync_state AS syncState, remote_version AS remoteVersion
-     FROM lens_maps WHERE ${where} ORDER BY map_key`,
+       sync_state AS syncState, remote_version AS remoteVersion, json
+     FROM lens_maps JOIN lens_marks ON key = id
+     WHERE ${where} ORDER BY map_key`,
     params,
   );
-  if (rows.length === 0) return [];
-  const marks = await sql.getAllAsync(
-    `SELECT lens_map_id AS mapId, id, position, value FROM lens_marks
-     WHERE lens_map_id IN (SELECT id FROM lens_maps WHERE ${where})
-     ORDER BY lens_map_id, sort_order`,
-    params,
-  );
-
-  const maps = new Map(
-    rows.map((row) => [
-      row.id,
-      { ...row, deleted: Boolean(row.deleted), marks: [] },
-    ]),
-  );
-  for (const { mapId, id, position, value } of marks) {
-    maps.get(mapId).marks.push({ id, position, value: value ?? Infinity });
-  }
-  return [...maps.values()];
+  return rows.map(({ json, ...row }) => ({
+    ...row,
+    ...fromStored(json),
+    deleted: Boolean(row.deleted),
+  }));
 }
 
 export async function selectMap(sql, id) {
@@ -56,52 +45,34 @@ function toRow(map) {
   };
 }
 
+function toMarksRow({ id, marks }) {
+  return { key: id, json: toStored({ marks }) };
+}
+
 export function placeholders(values) {
   return `(${values.map(() => "?")})`;
 }
 
-// Each statement is a round trip to native code, so many maps share three.
-// SQLite takes 32,766 values in one, which this many full maps stay under.
+// Each statement is a round trip to native code, so many maps share two.
 const MAPS_PER_BATCH = 100;
 
 export async function writeMaps(sql, maps, onProgress = () => {}) {
-  // In key order, a batch fills a few pages instead of touching them all.
-  const sorted = [...maps].sort((a, b) => (a.id < b.id ? -1 : 1));
   for (let done = 0; done < maps.length; done += MAPS_PER_BATCH) {
     onProgress(done / maps.length);
-    await writeBatch(sql, sorted.slice(done, done + MAPS_PER_BATCH));
+    const batch = maps.slice(done, done + MAPS_PER_BATCH);
+    await upsert(sql, "lens_maps", batch.map(toRow));
+    await upsert(sql, "lens_marks", batch.map(toMarksRow));
   }
 }
 
-async function writeBatch(sql, maps) {
-  const rows = maps.map(toRow);
+async function upsert(sql, table, rows) {
   const columns = Object.keys(rows[0]);
   await sql.runAsync(
-    `INSERT INTO lens_maps (${columns})
+    `INSERT INTO ${table} (${columns})
      VALUES ${rows.map(() => placeholders(columns))}
      ON CONFLICT DO UPDATE
      SET ${columns.map((name) => `${name} = excluded.${name}`)}`,
     rows.flatMap(Object.values),
-  );
-
-  const ids = maps.map((map) => map.id);
-  await sql.runAsync(
-    `DELETE FROM lens_marks WHERE lens_map_id IN ${placeholders(ids)}`,
-    ids,
-  );
-
-  const marks = maps.flatMap((map) =>
-    map.marks.map(({ id, position, value }, order) => [
-      map.id,
-      order,
-      id,
-      position,
-      value === Infinity ? null : value,
-    ]),
-  );
-  await sql.runAsync(
-    `INSERT INTO lens_marks VALUES ${marks.map(placeholders)}`,
-    marks.flat(),
   );
 }
 

@@ -19,14 +19,11 @@ export const MIGRATIONS = [
   -- Not unique, or a pull could be refused. Saving checks the name instead.
   CREATE INDEX lens_maps_by_key ON lens_maps (map_key);
 
+  -- A map's marks in order. They lie apart, so that the list never reads them.
   CREATE TABLE lens_marks (
-    lens_map_id TEXT NOT NULL REFERENCES lens_maps ON DELETE CASCADE,
-    sort_order INTEGER NOT NULL,
-    id TEXT NOT NULL,
-    position INTEGER NOT NULL,
-    value REAL, -- NULL is infinity
-    PRIMARY KEY (lens_map_id, sort_order)
-  ) WITHOUT ROWID;
+    key TEXT PRIMARY KEY REFERENCES lens_maps ON DELETE CASCADE,
+    json TEXT NOT NULL
+  );
 
   CREATE TABLE drafts (key TEXT PRIMARY KEY, json TEXT NOT NULL);
   CREATE TABLE preferences (key TEXT PRIMARY KEY, json TEXT NOT NULL);

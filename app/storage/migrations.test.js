@@ -7,7 +7,9 @@ import { MIGRATIONS } from "./migrations.js";
 const STORED_BY_STEP = [
   `INSERT INTO lens_maps VALUES ('m1', 'cooke\ns4\nfocus', 'Cooke', 'S4', 'focus', 'ft',
      50, 2, '2027-01-01T00:00:00.000Z', '2027-01-02T00:00:00.000Z', 0);
-   INSERT INTO lens_marks VALUES ('m1', 0, 'a', 0, 2.5), ('m1', 1, 'b', 60000, NULL);
+   INSERT INTO lens_marks VALUES ('m1', '{"marks":[
+     {"id":"a","position":0,"value":2.5},
+     {"id":"b","position":60000,"value":"inf"}]}');
    INSERT INTO drafts VALUES ('d1', '{"marks":[{"value":"inf"}]}');`,
   `UPDATE lens_maps SET sync_state = 'synced', remote_version = 7;
    INSERT INTO reports VALUES ('r1', '{"state":"queued"}');`,

@@ -26,16 +26,18 @@ function naturalKey(folded) {
 
 // Does once what a search keystroke would otherwise do for every map.
 export function indexMaps(summaries) {
+  const makers = new Map(
+    [...new Set(summaries.map(({ maker }) => maker))].map((maker) => [
+      maker,
+      { group: makerKey({ maker }), folded: foldForSearch(maker) },
+    ]),
+  );
   const indexed = summaries.map((summary) => {
-    const group = makerKey(summary);
-    const [maker, name] = [summary.maker, summary.name].map(foldForSearch);
-    const order = [maker, group, naturalKey(name), AXES.indexOf(summary.axis)];
-    return {
-      ...summary,
-      group,
-      searchText: `${maker} ${name} ${summary.axis}`,
-      sortKey: order.join("\n"),
-    };
+    const { group, folded } = makers.get(summary.maker);
+    const name = foldForSearch(summary.name);
+    const order = [folded, group, naturalKey(name), AXES.indexOf(summary.axis)];
+    const searchText = `${folded} ${name} ${summary.axis}`;
+    return { group, searchText, sortKey: order.join("\n"), ...summary };
   });
   return indexed.sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1));
 }
