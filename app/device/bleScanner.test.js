@@ -177,3 +177,13 @@ test("an advertisement with no signal reading keeps the last one", async () => {
 
   assert.ok(rig.scan().devices[0].rssi < 0);
 });
+
+test("a new scan does not list a device that an old one saw", async () => {
+  const rig = await scanningRig();
+  rig.scan().stop();
+  await rig.wait(MINUTE);
+
+  rig.scan().start();
+
+  assert.deepEqual(names(rig), []);
+});

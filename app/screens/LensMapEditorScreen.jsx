@@ -36,7 +36,7 @@ export default function LensMapEditorScreen({ route, navigation }) {
 function Editor({ opened, onClose }) {
   const scroll = useRef(null);
   const wide = useWide();
-  const [detailsOpen, setDetailsOpen] = useState(opened.draft.base === null);
+  const [detailsOpen, setDetailsOpen] = useState(opened.draft.name === "");
 
   function handleFault({ field }) {
     if (DETAIL_FIELDS.includes(field)) setDetailsOpen(true);

@@ -23,10 +23,7 @@ export function createScanStore(scanner) {
 
     function run({ mayAsk }) {
       halt();
-      // Nobody was listening meanwhile, so known devices get their time anew.
-      for (const device of seen.values()) {
-        seen.set(device.id, { ...device, lastSeen: Date.now() });
-      }
+      publish();
       publisher = setInterval(publish, PUBLISH_MS);
       stopScan = scanner.scan({
         mayAsk,

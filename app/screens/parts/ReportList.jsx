@@ -56,7 +56,7 @@ export default function ReportList() {
       {holdUp && reports.some(({ state }) => state === "queued") && (
         <Paragraph
           small
-        >{`${holdUp} Queued reports are sent as soon as that changes.`}</Paragraph>
+        >{`${holdUp} Queued reports are kept, and sent when they can be.`}</Paragraph>
       )}
     </>
   );
