@@ -1,3 +1,4 @@
+import { mapKey } from "../../common/lensIdentity.js";
 import {
   MAX_LIBRARY_SIZE,
   readLensContent,
@@ -8,6 +9,8 @@ const FORMAT = "barrelmark-lens-maps";
 const VERSION = 1;
 const MAX_FILE_MB = 20;
 const MAX_FILE_BYTES = MAX_FILE_MB * 1024 * 1024;
+// Each namesake needs a free "(n)", and finding one gets slower with each.
+const MAX_NAMESAKES = 10;
 const MAPS_PER_BATCH = 100;
 
 export function writeLensFile(maps) {
@@ -59,7 +62,20 @@ export async function readLensFile(file, onProgress = () => {}) {
       await new Promise((resolve) => setTimeout(resolve));
     }
   }
+  refuseNamesakes(maps);
   return maps;
+}
+
+function refuseNamesakes(maps) {
+  const counts = new Map();
+  for (const [index, map] of maps.entries()) {
+    const key = mapKey(map);
+    counts.set(key, (counts.get(key) ?? 0) + 1);
+    if (counts.get(key) > MAX_NAMESAKES) {
+      const message = `Over ${MAX_NAMESAKES} maps share this name and axis.`;
+      throw new Error(describeFault(map, index, { field: "name", message }));
+    }
+  }
 }
 
 function decode(bytes) {

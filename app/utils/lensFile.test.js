@@ -46,6 +46,11 @@ const REFUSED = [
     edited((json) => (json.version = 2)),
     /Update the app/,
   ],
+  [
+    "has one name 11 times",
+    writeLensFile(Array(11).fill(MAP)),
+    /^Error: Map 11 .+ share this name/,
+  ],
   ["has no maps", edited((json) => (json.maps = [])), /no lens maps/],
   [
     "has a null map",
