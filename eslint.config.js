@@ -61,6 +61,7 @@ const hermesRules = {
 export default defineConfig([
   globalIgnores(["**/dist", "**/.expo", "android", "ios"]),
   expoConfig,
+  { rules: { curly: ["error", "multi-line"] } },
   {
     files: [
       "server/**",

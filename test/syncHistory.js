@@ -48,8 +48,9 @@ export async function createHistory() {
 
     async edit(phone, pick) {
       const base = await anyMap(phone, pick);
-      if (base)
+      if (base) {
         await save(phone, base, pick % 4 ? base.name : pickFrom(NAMES, pick));
+      }
     },
 
     // Opens the editor, or saves from one that has been open for a while.
@@ -98,8 +99,9 @@ export async function createHistory() {
       const copy = pick % 2 === 0;
 
       // The user is told that unsynced edits will not reach the old account.
-      for (const map of maps)
+      for (const map of maps) {
         if (map.syncState !== "synced") giveUp(phone, map);
+      }
       phone.chosenAccount = email;
       if (copy) for (const map of maps) want(phone, map);
       await (copy

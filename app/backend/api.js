@@ -38,8 +38,9 @@ export function createApi({ backendUrl, fetch }) {
   }
 
   return async function call(method, path, options = {}) {
-    if (!backendUrl)
+    if (!backendUrl) {
       throw new BackendError("This build has no server address.");
+    }
     const { status, text } = await exchange(method, path, options);
     if (status === 204) return null;
 

@@ -23,8 +23,9 @@ export function createAuth(api, storage) {
       try {
         await api("DELETE", "/account", { token: session?.token });
       } catch (error) {
-        if (error.status === 401)
+        if (error.status === 401) {
           await storage.account.endSession(session?.epoch);
+        }
         throw error;
       }
       await storage.account.forgetDeletedAccount(session.epoch);

@@ -35,8 +35,9 @@ async function push(call, ledger, id) {
   await call("PUT", `/lensmaps/${id}`, toJsonForm(sent)).then(
     ({ remoteVersion }) => ledger.accepted(sent, remoteVersion),
     (error) => {
-      if (error.status === 409)
+      if (error.status === 409) {
         return ledger.conflicted(sent, readRemote(error.body.remote));
+      }
       if (error.body?.error === "name_taken") return ledger.nameTaken(sent);
       if (error.isFinal) return ledger.refused(sent, error.message);
       throw error;

@@ -22,8 +22,9 @@ const SYNC_STATUS = {
 function noteFor({ axis, markCount, unit, deleted, renamedFrom }) {
   const facts = `${AXIS_LABELS[axis]} · ${countOf(markCount, "mark")} · ${UNIT_LABELS[unit]}`;
   if (deleted) return `${facts}\nDeleted here, but changed in the cloud`;
-  if (renamedFrom)
+  if (renamedFrom) {
     return `${facts}\nRenamed: the cloud already had “${renamedFrom}”`;
+  }
   return facts;
 }
 

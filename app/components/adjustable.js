@@ -23,8 +23,9 @@ export function adjustable({
     accessibilityActions: [{ name: "increment" }, { name: "decrement" }],
     onAccessibilityAction({ nativeEvent: { actionName } }) {
       const direction = { increment: 1, decrement: -1 }[actionName];
-      if (direction && !disabled)
+      if (direction && !disabled) {
         onRelease(withinTravel(position + direction * step));
+      }
     },
   };
 }

@@ -26,14 +26,16 @@ export default function useShot(settings, setSettings) {
     setText(field, text);
     // A prime has one focal length, so typing another leaves its map.
     if (field === "focalLength" && !range) setMap(null);
-    if (field === "coc" && parseCoc(text))
+    if (field === "coc" && parseCoc(text)) {
       setSettings({ ...settings, cocMm: parseCoc(text) });
+    }
   }
 
   function takeMap(chosen) {
     setMap(chosen);
-    if (chosen)
+    if (chosen) {
       setText("focalLength", zoomRange(chosen)?.min ?? chosen.focalLengthMm);
+    }
   }
 
   function chooseMap(id) {

@@ -20,13 +20,14 @@ export default function SyncConflictScreen({ route, navigation }) {
   const choosing = useLibraryChange(({ keep, remote }) => keep(remote));
 
   function renderConflict(versions) {
-    if (!versions)
+    if (!versions) {
       return (
         <EmptyState
           icon="checkmark-circle-outline"
           message="This conflict is settled."
         />
       );
+    }
     const { local, remote } = versions;
     const choose = (keep) =>
       choosing.mutate({ keep, remote }, { onSuccess: navigation.goBack });

@@ -62,8 +62,9 @@ export function createLensMaps(database, newId) {
   async function toImported(sql, { content, replaces }, taken) {
     const marks = content.marks.map((mark) => ({ ...mark, id: newId() }));
     const stored = replaces && (await selectMap(sql, replaces.id));
-    if (isAsSeen(stored, replaces))
+    if (isAsSeen(stored, replaces)) {
       return edited(stored, { ...content, marks });
+    }
 
     const map = newMap(newId(), { ...content, marks });
     while (taken.has(mapKey(map))) map.name = nextCopyName(map.name);

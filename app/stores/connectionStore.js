@@ -41,8 +41,9 @@ export function createConnectionStore(client) {
     try {
       await client.connect(device.id);
     } catch ({ message }) {
-      if (mine === intent)
+      if (mine === intent) {
         end(`Could not connect to ${device.name}. ${message}`);
+      }
     }
     if (mine !== intent) return false;
     store.setState({ status: "connected" });

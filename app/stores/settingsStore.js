@@ -16,8 +16,9 @@ export function createSettingsStore(client) {
   }));
 
   async function write(key, value) {
-    if (!(key in readSettings(client.getState())))
+    if (!(key in readSettings(client.getState()))) {
       throw new DeviceError("lost");
+    }
     const { type, payload } = settingCommand(client.getState(), key, value);
     await client.command(type, payload);
     if (!(await readBack(key, value))) {

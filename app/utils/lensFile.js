@@ -107,8 +107,9 @@ function readEnvelope(json) {
       "This file is from a newer Barrelmark. Update the app to read it.",
     );
   }
-  if (json.version !== VERSION)
+  if (json.version !== VERSION) {
     throw new Error(`This file's "version" must be the number ${VERSION}.`);
+  }
   if (!Array.isArray(json.maps) || json.maps.length === 0) {
     throw new Error('This file has no lens maps under "maps".');
   }

@@ -26,8 +26,9 @@ const READ = [
 ];
 for (const [unit, value, texts] of READ) {
   test(`${texts.join(" | ")} reads as ${value} ${unit}`, () => {
-    for (const text of texts)
+    for (const text of texts) {
       assert.equal(parseTypedValue(text, unit), value, text);
+    }
   });
 }
 

@@ -12,8 +12,9 @@ export function memoryCodes() {
       maxPerDay,
     }) {
       const sentTimes = codes.get(email)?.sentTimes ?? [];
-      if (sentTimes[0] > pauseStart || sentTimes[maxPerDay - 1] > dayStart)
+      if (sentTimes[0] > pauseStart || sentTimes[maxPerDay - 1] > dayStart) {
         return false;
+      }
       codes.set(email, {
         codeHash,
         expiresAt,

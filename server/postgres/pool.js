@@ -40,8 +40,9 @@ export function createPool(connectionString) {
 }
 
 function explainOutage(cause) {
-  if (cause instanceof DatabaseError && !OUTAGE_CODES.test(cause.code))
+  if (cause instanceof DatabaseError && !OUTAGE_CODES.test(cause.code)) {
     throw cause;
+  }
   throw new Refusal(
     503,
     "database_down",

@@ -70,8 +70,9 @@ function shouldStore(map, { current, nameTaken, liveCount }) {
 
 function cursorOf(request) {
   const since = request.query.since || "0";
-  if (!/^\d{1,15}$/.test(since))
+  if (!/^\d{1,15}$/.test(since)) {
     throw invalid("since is the cursor of an earlier answer.");
+  }
   return Number(since);
 }
 

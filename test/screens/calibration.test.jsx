@@ -17,8 +17,9 @@ const actions = (receiver) =>
 async function startCalibration(switches) {
   const world = await mountLens();
   world.aCam.set(switches);
-  for (const name of ["Calibrate", "Calibrate Motor 1", "Start Calibration"])
+  for (const name of ["Calibrate", "Calibrate Motor 1", "Start Calibration"]) {
     await press(name);
+  }
   await wait();
   return world;
 }
@@ -43,8 +44,9 @@ test("a receiver without the extra offers no calibration", async () => {
 test("calibration asks first", async () => {
   const { aCam } = await openConnected("Motor Control");
 
-  for (const name of ["Calibrate", "Calibrate Motor 1", "Cancel"])
+  for (const name of ["Calibrate", "Calibrate Motor 1", "Cancel"]) {
     await press(name);
+  }
   await wait();
 
   expect(actions(aCam)).toEqual([]);

@@ -45,8 +45,15 @@ test("discarding a draft leaves the saved map as it was", async () => {
   await editStoredMap();
   await addMarks("3");
 
-  for (const name of ["Back", COOKE_ROW, "Discard", "Discard Draft", COOKE_ROW])
+  for (const name of [
+    "Back",
+    COOKE_ROW,
+    "Discard",
+    "Discard Draft",
+    COOKE_ROW,
+  ]) {
     await press(name);
+  }
 
   sees("Marks · 3 of 64");
 });

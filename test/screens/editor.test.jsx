@@ -99,8 +99,9 @@ test("a mark's value can be edited", async () => {
 test("a mark can be moved to the knob's position", async () => {
   const world = await editWithMotor();
 
-  for (const name of [/^10′ 0″/, "From Knob", "Done", "Save"])
+  for (const name of [/^10′ 0″/, "From Knob", "Done", "Save"]) {
     await press(name);
+  }
 
   expect((await savedMap(world)).marks[1]).toMatchObject({
     position: 31000,

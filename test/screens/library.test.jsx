@@ -25,8 +25,9 @@ const library = async ({ phone }) =>
 
 async function chooseFile(world, text) {
   world.services.files.pick.mockResolvedValue(fileOf(text));
-  for (const name of [MAIN_MENU, "Import a file", "Choose a File"])
+  for (const name of [MAIN_MENU, "Import a file", "Choose a File"]) {
     await press(name);
+  }
 }
 
 async function previewMixedFile() {

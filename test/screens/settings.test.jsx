@@ -128,8 +128,9 @@ async function openACamPresetOnBCam() {
 
   await restart(world);
   await connect("B Cam");
-  for (const name of [/^Device Settings/, "Presets", /^Studio/])
+  for (const name of [/^Device Settings/, "Presets", /^Studio/]) {
     await press(name);
+  }
   return world;
 }
 

@@ -77,8 +77,9 @@ export async function openConnected(tile, world = createWorld()) {
 
 export async function setAppState(state) {
   await act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls)
+    for (const [, listener] of AppState.addEventListener.mock.calls) {
       listener(state);
+    }
   });
   await wait();
 }

@@ -29,8 +29,9 @@ export default function MarkDialog({
   }
 
   function handleUseKnob() {
-    if (entry.checkKnob())
+    if (entry.checkKnob()) {
       setPositionText(String(freeKnob.getState().position));
+    }
   }
 
   function handleRemove() {
