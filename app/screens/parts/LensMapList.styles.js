@@ -3,8 +3,8 @@ import { sizes } from "../../theme.js";
 
 export default StyleSheet.create({
   panes: { flex: 1, flexDirection: "row" },
-  side: { flex: 2, marginRight: -sizes.margin },
-  list: { flex: 3 },
+  side: { width: "40%", marginRight: -sizes.margin },
+  list: { flex: 1 },
   content: {
     flexGrow: 1,
     paddingHorizontal: sizes.margin,
