@@ -2,9 +2,9 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { createStore } from "zustand/vanilla";
 import { readDraft } from "../utils/lensDraft.js";
+import useLastMapped from "./useLastMapped.js";
 import useLibraryChange from "./useLibraryChange.js";
 import useNotify from "./useNotify.js";
-import usePreference from "./usePreference.js";
 import useServices from "./useServices.js";
 
 const NAME_TAKEN = {
@@ -23,7 +23,7 @@ export default function useLensDraft(opened, { onSaved, onFault }) {
   const { drafts, lensMaps } = useServices().storage;
   const queryClient = useQueryClient();
   const notify = useNotify();
-  const lastMapped = usePreference("lastMapped");
+  const lastMapped = useLastMapped();
   const [draft, setDraft] = useState(opened);
   const [fault, setFault] = useState(null);
   const [freeKnob] = useState(createFreeKnob);
@@ -61,7 +61,7 @@ export default function useLensDraft(opened, { onSaved, onFault }) {
           `This map changed while you were editing, so yours was saved as a copy: ${map.name}`,
         );
       }
-      lastMapped.set({ maker: map.maker, distanceUnit: draft.distanceUnit });
+      lastMapped.remember(map);
       onSaved();
     },
   });

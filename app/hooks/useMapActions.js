@@ -1,8 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { AXES } from "../../common/lensAxes.js";
 import { lensLabel } from "../utils/labels.js";
-import { draftOf, newDraft } from "../utils/lensDraft.js";
+import { draftOf } from "../utils/lensDraft.js";
 import { lensFileName, writeLensFile } from "../utils/lensFile.js";
+import useLastMapped from "./useLastMapped.js";
 import useLibraryChange from "./useLibraryChange.js";
 import useNotify from "./useNotify.js";
 import useServices from "./useServices.js";
@@ -11,6 +12,7 @@ import useServices from "./useServices.js";
 export default function useMapActions(openEditor) {
   const { storage, files, newId } = useServices();
   const { lensMaps, drafts } = storage;
+  const { startDraft } = useLastMapped();
   const notify = useNotify();
   const failing = (verb) => ({
     onError: (error) => notify(`Could not ${verb}: ${error.message}`),
@@ -40,7 +42,7 @@ export default function useMapActions(openEditor) {
     const axis = AXES.find((each) => !mapped.includes(each));
     if (!axis) return notify(`${name} already has a map for each axis.`);
     const id = newId();
-    await drafts.put(id, { ...newDraft(id), maker, name, axis });
+    await drafts.put(id, { ...(await startDraft(id)), maker, name, axis });
     openEditor(id);
   }
 

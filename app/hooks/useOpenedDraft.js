@@ -1,19 +1,20 @@
 import { useQuery } from "@tanstack/react-query";
-import { draftOf, newDraft } from "../utils/lensDraft.js";
+import { draftOf } from "../utils/lensDraft.js";
+import useLastMapped from "./useLastMapped.js";
 import useServices from "./useServices.js";
 
 // What the editor starts from: a stored draft, else the map, else a blank. It
 // is read once, so that a sync cannot change the editor under the user's hands.
 export default function useOpenedDraft(id) {
-  const { drafts, lensMaps, preferences } = useServices().storage;
+  const { drafts, lensMaps } = useServices().storage;
+  const { startDraft } = useLastMapped();
 
   async function open() {
     const draft = await drafts.get(id);
     if (draft) return { draft, restored: true };
     const map = await lensMaps.get(id);
     if (map) return { draft: draftOf(map), restored: false };
-    const habits = await preferences.get("lastMapped");
-    return { draft: newDraft(id, habits ?? {}), restored: false };
+    return { draft: await startDraft(id), restored: false };
   }
 
   return useQuery({

@@ -6,6 +6,7 @@ import {
   COOKE_ROW,
   editStoredMap,
   editWithMotor,
+  IRIS,
   openLensMaps,
   startMap,
 } from "./lensSteps.js";
@@ -153,4 +154,27 @@ test("the knob's reading follows the curve", async () => {
   await editWithMotor();
   await press("Curve: Optical");
   sees("≈ 5′ 3″");
+});
+
+async function saveAMapInMetres() {
+  await openLensMaps([{ unit: "m" }, { ...IRIS, name: "75mm" }]);
+  await press(COOKE_ROW);
+  await press("Save");
+}
+
+test("saving an iris map does not send the next map back to feet", async () => {
+  await saveAMapInMetres();
+
+  for (const name of [/^Cooke 75mm, iris/, "Save", "New"]) await press(name);
+
+  expect(control("Unit: m")).toBeChecked();
+});
+
+test("another axis of a lens starts in the last distance unit", async () => {
+  await saveAMapInMetres();
+
+  await press("Actions for Cooke 75mm, iris");
+  await press("Map another axis");
+
+  sees("Focus · metres");
 });
