@@ -24,7 +24,11 @@ export default function CalibrationScreen() {
   const { starting, errors, start, stop } = useDevice("calibration");
   const { status } = useDevice("recording");
   const [askingSlot, setAskingSlot] = useState(null);
-  if (!isReceiver(reported)) return <AwaitingDevice title="Calibration" />;
+  if (!isReceiver(reported)) {
+    // The question must not come back by itself with the link.
+    if (askingSlot) setAskingSlot(null);
+    return <AwaitingDevice title="Calibration" />;
+  }
 
   const recording = mayBeRecording(status);
   const cameraUnsure = status === "unknown" && reported.cameraType !== "none";

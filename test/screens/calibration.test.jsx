@@ -102,3 +102,25 @@ test("a calibration that the app stops says why", async () => {
   await wait(30_000);
   sees(/no end stops found in 30 s/);
 });
+
+test("a list of marks that a slipped gear closed stays closed", async () => {
+  const { aCam } = await mountLens();
+  await press("Go to focus mark");
+  await meanwhile(() => aCam.slipGear(1));
+
+  await meanwhile(() => aCam.change({ calibration: ["done", "done", "done"] }));
+
+  seesNo("Drive focus to");
+});
+
+test("a calibration question that a lost link closed stays closed", async () => {
+  const { aCam } = await openConnected("Motor Control");
+  for (const name of ["Calibrate", "Calibrate Motor 1"]) await press(name);
+  await meanwhile(() => aCam.set({ powered: false }));
+
+  aCam.set({ powered: true });
+  await wait(2000);
+
+  seesNo("Start Calibration");
+  sees("Motor 1 · Focus");
+});

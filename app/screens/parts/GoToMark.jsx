@@ -6,6 +6,9 @@ import { formatMark } from "../../utils/valueFormat.js";
 // Takes two taps, so that a brush of the screen cannot send a motor anywhere.
 export default function GoToMark({ axis, map, onDrive }) {
   const [open, setOpen] = useState(false);
+  // Left open, the list would come back with the map, under the user's finger.
+  if (open && !map) setOpen(false);
+
   return (
     <>
       <Button
