@@ -46,11 +46,14 @@ export default function useMapActions(openEditor) {
     openEditor(id);
   }
 
-  const mapOtherAxis = useLibraryChange(
-    draftOtherAxis,
-    failing("start the map"),
-  ).mutate;
-  const duplicate = useLibraryChange(draftCopy, failing("duplicate")).mutate;
+  const mapOtherAxis = useMutation({
+    mutationFn: draftOtherAxis,
+    ...failing("start the map"),
+  }).mutate;
+  const duplicate = useMutation({
+    mutationFn: draftCopy,
+    ...failing("duplicate"),
+  }).mutate;
   const remove = useLibraryChange(lensMaps.remove, failing("delete")).mutate;
 
   return {

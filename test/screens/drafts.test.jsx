@@ -58,6 +58,18 @@ test("discarding a draft leaves the saved map as it was", async () => {
   sees("Marks · 3 of 64");
 });
 
+test("a discarded draft leaves the list", async () => {
+  await editStoredMap();
+  await addMarks("3");
+
+  for (const name of ["Back", /Unsaved/, "Discard", "Discard Draft"]) {
+    await press(name);
+  }
+
+  sees("Cooke");
+  seesNo("Drafts");
+});
+
 test("a saved map leaves no draft", async () => {
   await editStoredMap();
   await addMarks("3");

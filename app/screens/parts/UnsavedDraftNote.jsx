@@ -1,14 +1,14 @@
+import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import Callout from "../../components/Callout.jsx";
 import ConfirmDialog from "../../components/ConfirmDialog.jsx";
 import ErrorText from "../../components/ErrorText.jsx";
-import useLibraryChange from "../../hooks/useLibraryChange.js";
 import useServices from "../../hooks/useServices.js";
 
 export default function UnsavedDraftNote({ id, onDiscarded }) {
   const { drafts } = useServices().storage;
   const [asking, setAsking] = useState(false);
-  const discarding = useLibraryChange(drafts.remove);
+  const discarding = useMutation({ mutationFn: drafts.remove });
   return (
     <>
       <Callout
