@@ -2,6 +2,7 @@ import * as z from "zod";
 import { AXES, AXIS_UNITS, MAX_POSITION } from "./lensAxes.js";
 import { findMarkFault, sortMarks } from "./markRules.js";
 
+export const CURVES = ["linear", "optical"];
 const MAX_MAKER_LENGTH = 40;
 export const MAX_NAME_LENGTH = 60;
 export const MIN_VALUE = 0.01;
@@ -54,10 +55,7 @@ const contentFields = {
     .max(MAX_FOCAL_LENGTH_MM)
     .nullable()
     .default(null),
-  curve: oneOf(
-    ["linear", "optical"],
-    "The curve is linear or optical.",
-  ).default("linear"),
+  curve: oneOf(CURVES, "The curve is linear or optical.").default("linear"),
   marks: z.array(markSchema, "The marks are missing."),
 };
 

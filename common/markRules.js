@@ -1,5 +1,6 @@
 const MIN_MARKS = 2;
 export const MAX_MARKS = 64;
+export const TOO_MANY_MARKS = `A lens map holds at most ${MAX_MARKS} marks.`;
 
 export function sortMarks(marks) {
   return [...marks].sort((a, b) => a.position - b.position);
@@ -12,7 +13,7 @@ export function findMarkFault(marks, describe = describeByPosition) {
     return { message: `A lens map needs at least ${MIN_MARKS} marks.` };
   }
   if (marks.length > MAX_MARKS) {
-    return { message: `A lens map holds at most ${MAX_MARKS} marks.` };
+    return { message: TOO_MANY_MARKS };
   }
 
   const sorted = sortMarks(marks);

@@ -4,11 +4,10 @@ import Row from "./Row.jsx";
 
 const WIDTH = 96;
 
-export default function FieldRow({ label, note, error, children, ...input }) {
+export default function FieldRow({ label, note, error, ...input }) {
   const { fontScale } = useWindowDimensions();
   return (
     <Row label={label} note={note} error={error}>
-      {children}
       <NumberField
         name={label}
         invalid={Boolean(error)}

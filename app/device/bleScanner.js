@@ -43,7 +43,11 @@ export function createBleScanner(manager, permissions) {
 
     function handleResult(error, device) {
       if (stopped) return;
-      if (!error) return onDevice(describe(device));
+      if (!error) {
+        // iOS gives 127 when it has no reading.
+        if (device.rssi < 0) onDevice(describe(device));
+        return;
+      }
       halt();
       if (isThrottled(error)) timer = setTimeout(start, THROTTLE_RETRY_MS);
       else onStatus(STATUS_BY_ERROR[error.errorCode] ?? "failed");
@@ -91,8 +95,7 @@ function describe({ id, localName, name, manufacturerData, rssi }) {
     // The phone caches `name`, so it can be out of date.
     name: localName || name || "Unnamed device",
     productType: PRODUCT_TYPES[typeByte] ?? null,
-    // iOS gives 127 when it has no reading.
-    rssi: rssi < 0 ? rssi : null,
+    rssi,
     lastSeen: Date.now(),
   };
 }

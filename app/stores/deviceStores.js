@@ -1,5 +1,5 @@
-import { toJsonForm } from "../../common/lensMap.js";
 import { createDeviceClient } from "../device/deviceClient.js";
+import { toFileForm } from "../utils/lensFile.js";
 import { createCalibrationStore } from "./calibrationStore.js";
 import { createConnectionStore } from "./connectionStore.js";
 import { createMotorStore } from "./motorStore.js";
@@ -52,14 +52,8 @@ export function createDeviceStores({ scanner, link }) {
   }
 
   function sendLensMap(map) {
-    const { maker, name, axis, unit, marks } = toJsonForm(map);
-    return client.command("putLensMap", {
-      maker,
-      name,
-      axis,
-      unit,
-      marks: marks.map(({ position, value }) => ({ position, value })),
-    });
+    const { maker, name, axis, unit, marks } = toFileForm(map);
+    return client.command("putLensMap", { maker, name, axis, unit, marks });
   }
 
   return {

@@ -28,9 +28,7 @@ export function createScanStore(scanner) {
       stopScan = scanner.scan({
         mayAsk,
         onStatus: (status) => set({ status }),
-        onDevice(device) {
-          if (device.rssi !== null) seen.set(device.id, device);
-        },
+        onDevice: (device) => seen.set(device.id, device),
       });
     }
 

@@ -21,13 +21,13 @@ export function createSettingsStore(client) {
     }
     const { type, payload } = settingCommand(client.getState(), key, value);
     await client.command(type, payload);
-    if (!(await readBack(key, value))) {
+    if (!(await client.confirm(() => isReported(key, value)))) {
       throw new DeviceError("refused", "The receiver did not keep this value");
     }
   }
 
-  function readBack(key, value) {
-    return client.confirm((state) => readSettings(state)[key] === value);
+  function isReported(key, value) {
+    return readSettings(client.getState())[key] === value;
   }
 
   // Resolves to null, or to the error that kept the value from taking.
@@ -50,7 +50,7 @@ export function createSettingsStore(client) {
 
       // Perhaps only the answer was lost.
       const tookAfterAll = await client.readState().then(
-        () => readSettings(client.getState())[key] === value,
+        () => isReported(key, value),
         () => false,
       );
       if (!tookAfterAll) return error;

@@ -5,7 +5,12 @@ import {
   MAX_VALUE,
   MIN_VALUE,
 } from "../../common/lensMap.js";
-import { findMarkFault, MAX_MARKS, sortMarks } from "../../common/markRules.js";
+import {
+  findMarkFault,
+  MAX_MARKS,
+  sortMarks,
+  TOO_MANY_MARKS,
+} from "../../common/markRules.js";
 import { convertDistance, isDistanceUnit } from "./distance.js";
 import { parseTypedValue, TYPING_HINTS } from "./typedValue.js";
 import { formatMark } from "./valueFormat.js";
@@ -85,7 +90,7 @@ export function placeMark(draft, mark) {
     return { error: `A value is from ${MIN_VALUE} to ${MAX_VALUE}.` };
   }
   if (others.length >= MAX_MARKS) {
-    return { error: `A lens map holds at most ${MAX_MARKS} marks.` };
+    return { error: TOO_MANY_MARKS };
   }
   if (twin) {
     return {

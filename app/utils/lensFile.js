@@ -27,7 +27,7 @@ export function writeLensFile(maps) {
   return text;
 }
 
-function toFileForm(map) {
+export function toFileForm(map) {
   const { maker, name, axis, unit, focalLengthMm, curve } = map;
   const marks = toJsonForm(map).marks.map(({ position, value }) => ({
     position,

@@ -1,3 +1,4 @@
+import { CURVES } from "../../../common/lensMap.js";
 import Callout from "../../components/Callout.jsx";
 import Section from "../../components/Section.jsx";
 import SegmentedRow from "../../components/SegmentedRow.jsx";
@@ -34,7 +35,7 @@ export default function CurveChoice({ marks, unit, curve, onChange }) {
         <SegmentedRow
           label="Curve"
           note="Between marks"
-          options={toOptions(["linear", "optical"])}
+          options={toOptions(CURVES)}
           value={curve}
           onChange={onChange}
         />
